@@ -1,0 +1,35 @@
+const ARABIC_INDIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const NUMBER_WITH_SEPARATORS = /\+? ?\d[\d\s().\-/\u2010-\u2015\u2212\u30fc]*/g;
+const TRUNK_PREFIX_AFTER_COUNTRY_CODE = /^((?:\+|00) ?\d{1,3}\)?[\s.-]*)\(0\)/;
+const MIN_FULL_NUMBER_DIGITS = 7;
+
+// Both Arabic-Indic digit blocks start at a multiple of 16.
+const toAsciiDigits = (text) =>
+  text.normalize('NFKC').replace(ARABIC_INDIC_DIGIT, (digit) => digit.charCodeAt(0) % 16);
+
+const isFullNumber = (text) => text.replace(/\D/g, '').length >= MIN_FULL_NUMBER_DIGITS;
+
+/** A slash separates either two numbers or, as in '030 / 23125 202', an area code from the rest. */
+const splitAlternatives = (text) => {
+  const parts = text.split('/');
+  return parts.every(isFullNumber) ? parts : [text];
+};
+
+/**
+ * Returns the tel: URL of the first number in phone, or null if phone has no digits. An extension,
+ * a remark or a second number is left out, since its digits would dial someone else.
+ */
+export const buildTelUrl = (phone) => {
+  const numbers = (toAsciiDigits(phone).match(NUMBER_WITH_SEPARATORS) ?? []).flatMap(
+    splitAlternatives,
+  );
+  const number = numbers.find(isFullNumber) ?? numbers[0];
+  if (!number) {
+    return null;
+  }
+  const dialString = number
+    .trim()
+    .replace(TRUNK_PREFIX_AFTER_COUNTRY_CODE, '$1')
+    .replace(/[^+\d]/g, '');
+  return `tel:${dialString}`;
+};
