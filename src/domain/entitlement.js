@@ -19,6 +19,8 @@ export const isSubscription = ({ source }) => SUBSCRIPTION_SOURCES.includes(sour
 
 const isLifetime = ({ source }) => source === 'lifetime';
 
+const getExpiry = ({ expiresAt }) => expiresAt;
+
 /** Returns the grant for a product whose billing period starts at periodStart. */
 export const createGrant = (product, periodStart) => ({
   source: product.source,
@@ -30,24 +32,16 @@ export const createGrant = (product, periodStart) => ({
 /** Applies the store's complete list: an unlisted subscription ends, lifetime is never revoked. */
 export const replaceGrants = (entitlement, grants, now) => {
   const lastVerifiedAt = now.toISOString();
-  const subscription = sortByKey(grants.filter(isSubscription), (grant) => grant.expiresAt).at(-1);
+  const subscription = sortByKey(grants.filter(getExpiry), getExpiry).at(-1);
+  const expiresAt = subscription?.expiresAt;
 
   if (isLifetime(entitlement) || grants.some(isLifetime)) {
-    return { tier: 'pro', source: 'lifetime', expiresAt: subscription?.expiresAt, lastVerifiedAt };
+    return { tier: 'pro', source: 'lifetime', expiresAt, lastVerifiedAt };
   }
   if (subscription) {
-    return { tier: 'pro', ...subscription, lastVerifiedAt };
+    return { tier: 'pro', source: subscription.source, expiresAt, lastVerifiedAt };
   }
   return { ...FREE_ENTITLEMENT, expiresAt: entitlement.expiresAt, lastVerifiedAt };
-};
-
-/** Applies a list that may be incomplete, so nothing ends. */
-export const addGrants = (entitlement, grants, now) => {
-  if (grants.length === 0) {
-    return entitlement;
-  }
-  const nextEntitlement = replaceGrants(entitlement, grants, now);
-  return { ...nextEntitlement, expiresAt: nextEntitlement.expiresAt ?? entitlement.expiresAt };
 };
 
 // A store lists a subscription past expiresAt while it retries a failed payment. The grace period
@@ -66,6 +60,15 @@ export const evaluateEntitlement = (entitlement, now) => {
     return { tier: 'pro', source, hasSubscription, hasLapsed: false };
   }
   return { ...FREE_ENTITLEMENT, hasSubscription, hasLapsed: wasSubscribed };
+};
+
+/** Applies a list that may be incomplete, so a current subscription continues. */
+export const addGrants = (entitlement, grants, now) => {
+  if (grants.length === 0) {
+    return entitlement;
+  }
+  const { hasSubscription } = evaluateEntitlement(entitlement, now);
+  return replaceGrants(entitlement, hasSubscription ? [entitlement, ...grants] : grants, now);
 };
 
 /** A lifetime owner is sold nothing, and a subscriber only lifetime. */
