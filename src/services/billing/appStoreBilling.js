@@ -70,7 +70,7 @@ export const createAppStoreBilling = (storeKit) => {
   const openManageSubscription = () => Linking.openURL(SUBSCRIPTIONS_URL);
 
   const addPurchaseListener = (listener) => {
-    const subscription = storeKit.addListener('onTransactionUpdated', () => listener());
+    const subscription = storeKit.addListener('onTransactionUpdated', listener);
     return () => subscription.remove();
   };
 
