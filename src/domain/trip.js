@@ -15,21 +15,26 @@ export const listTripDates = (packet) =>
 
 export const hasTripEnded = ({ endDate }, today) => Boolean(endDate) && endDate < today;
 
-export const describeTripDates = (packet, formatter, today) => {
-  const { startDate, endDate } = packet;
-  const currentYear = today.slice(0, 'yyyy'.length);
-  const withYear = [startDate, endDate].some((date) => date && !date.startsWith(currentYear));
-
-  if (hasTripDates(packet)) {
-    return joinDetails([
-      formatter.formatDateRange(startDate, endDate, { withYear }),
-      formatCount(countTripDays(packet), 'day'),
-    ]);
+/** 'Mar 12 – 21', 'From Mar 12' or 'Until Mar 21'; undefined without dates. */
+export const describeTripRange = ({ startDate, endDate }, formatter, dateOptions) => {
+  if (startDate && endDate) {
+    return formatter.formatDateRange(startDate, endDate, dateOptions);
   }
   if (startDate) {
-    return `From ${formatter.formatDate(startDate, { withYear })}`;
+    return `From ${formatter.formatDate(startDate, dateOptions)}`;
   }
-  return endDate ? `Until ${formatter.formatDate(endDate, { withYear })}` : 'No dates yet';
+  return endDate && `Until ${formatter.formatDate(endDate, dateOptions)}`;
+};
+
+export const describeTripDates = (packet, formatter, today) => {
+  const currentYear = today.slice(0, 'yyyy'.length);
+  const withYear = [packet.startDate, packet.endDate].some(
+    (date) => date && !date.startsWith(currentYear),
+  );
+  return joinDetails([
+    describeTripRange(packet, formatter, { withYear }) ?? 'No dates yet',
+    hasTripDates(packet) && formatCount(countTripDays(packet), 'day'),
+  ]);
 };
 
 export const describeTripProgress = (packet, today) => {

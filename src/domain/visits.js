@@ -54,6 +54,6 @@ const splitAtMidnight = (visit) => {
 export const indexVisitSpans = (visitWindows) =>
   groupByKey(sortVisits(visitWindows).flatMap(splitAtMidnight), ({ date }) => date);
 
-/** Returns the earliest span that contains a timed task, bounds included. */
-export const findCoveringSpan = (spansByDate, { date, time }) =>
-  spansByDate.get(date)?.find(({ start, end }) => start <= time && time <= end);
+/** Returns the earliest of one date's spans that contains time, bounds included. */
+export const findCoveringSpan = (spans, time) =>
+  spans.find(({ start, end }) => start <= time && time <= end);

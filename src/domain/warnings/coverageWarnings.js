@@ -47,7 +47,8 @@ const describeItems = (packet, tasks, timeText) => {
 
 const listUncoveredTimeWarnings = (packet, tasks, spansByDate, formatter) => {
   const uncoveredTasks = tasks.filter(
-    (task) => task.time && task.sectionKey !== 'routines' && !findCoveringSpan(spansByDate, task),
+    ({ date, time, sectionKey }) =>
+      time && sectionKey !== 'routines' && !findCoveringSpan(spansByDate.get(date) ?? [], time),
   );
   const groupsWithDosesFirst = sortByKey(
     [...groupByKey(uncoveredTasks, ({ time }) => time)],

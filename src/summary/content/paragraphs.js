@@ -1,0 +1,1 @@
+export const removeEmptyParagraphs = (paragraphs) => paragraphs.filter(({ text }) => text);

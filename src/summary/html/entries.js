@@ -1,0 +1,78 @@
+import { renderAvatar } from './avatars';
+import { markup } from './template';
+import { estimateLineCount } from '../textLength';
+
+const MAX_UNBROKEN_LINES = 14;
+
+const renderPhone = ({ text, url }) =>
+  url ? markup`<a href="${url}">${text}</a>` : markup`<b>${text}</b>`;
+
+export const renderPhones = (phones) =>
+  phones.map((phone, index) => markup`<p>${index > 0 && 'or '}${renderPhone(phone)}</p>`);
+
+/** A dose is as bold as its medication's name; an amount of food is not. */
+export const renderItemName = ({ title, amount, isMedication }) => {
+  const amountText = amount && `, ${amount}`;
+  return isMedication ? markup`<b>${title}${amountText}</b>` : markup`<b>${title}</b>${amountText}`;
+};
+
+const renderParagraph = ({ label, text, isSecondary }) => {
+  const labelMarkup = label && markup`<b>${label}:</b> `;
+  return markup`<p class="paragraph ${isSecondary && 'secondary'}">${labelMarkup}${text}</p>`;
+};
+
+const renderTitle = (entry) => markup`
+  <p class="entry-title">
+    ${renderItemName(entry)}
+    ${entry.details && markup`<span class="secondary">${entry.details}</span>`}
+    ${entry.badge && markup`<span class="badge small">${entry.badge}</span>`}
+  </p>`;
+
+/** Wraps each time of a list, so that a line never ends between '7:00' and 'PM'. */
+const renderHeadline = (headline) =>
+  headline
+    .split(', ')
+    .map((part, index, parts) => markup`<b>${part}${index < parts.length - 1 && ','}</b> `);
+
+const renderAside = ({ headline, lines: [firstLine, ...otherLines] = [], phones }) => {
+  if (phones) {
+    return markup`<div class="entry-aside">${renderPhones(phones)}</div>`;
+  }
+  return (
+    headline &&
+    markup`
+      <div class="entry-aside">
+        <p class="headline">${renderHeadline(headline)}<span>${firstLine}</span></p>
+        ${otherLines.map((line) => markup`<p>${line}</p>`)}
+      </div>`
+  );
+};
+
+const renderRow = (entry, paragraphs) => markup`
+  <div class="entry-row">
+    ${entry.avatar && renderAvatar(entry.avatar)}
+    ${entry.label && markup`<p class="entry-label">${entry.label}</p>`}
+    <div class="entry-body">
+      ${entry.title && renderTitle(entry)}
+      ${paragraphs.map(renderParagraph)}
+    </div>
+    ${renderAside(entry)}
+  </div>`;
+
+/**
+ * Renders an entry as one unbroken block, preceded inside that block by heading, if any. Long
+ * paragraphs follow the block at full width, where they can continue on the next page.
+ */
+export const renderEntry = (entry, heading) => {
+  const { paragraphs } = entry;
+  const isLong =
+    estimateLineCount(paragraphs.map(({ text }) => text).join('\n')) > MAX_UNBROKEN_LINES;
+  if (!isLong) {
+    return markup`<div class="entry unbroken">${heading}${renderRow(entry, paragraphs)}</div>`;
+  }
+  return markup`
+    <div class="entry">
+      <div class="long-text-lead unbroken">${heading}${renderRow(entry, [])}</div>
+      <div class="long-text">${paragraphs.map(renderParagraph)}</div>
+    </div>`;
+};
