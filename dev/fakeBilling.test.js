@@ -2,6 +2,7 @@ import { createFakeBilling } from './fakeBilling';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeKeyValueStore } from './fakes/fakeKeyValueStore';
 import { PRODUCT_IDS } from '../src/config/products';
+import { BILLING_REQUEST_METHODS } from '../test/support/entitlementFixture';
 
 jest.useFakeTimers();
 
@@ -64,13 +65,7 @@ describe('cancel', () => {
 });
 
 describe('offline', () => {
-  test.each([
-    'getProducts',
-    'purchase',
-    'getEntitlements',
-    'restorePurchases',
-    'openManageSubscription',
-  ])('rejects %s as unavailable', async (methodName) => {
+  test.each(BILLING_REQUEST_METHODS)('rejects %s as unavailable', async (methodName) => {
     const request = setUpBilling('offline').billing[methodName](PRODUCT_IDS.lifetime);
 
     await expect(request).rejects.toMatchObject({ code: 'unavailable' });

@@ -3,6 +3,14 @@ import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createFakeKeyValueStore } from '../../dev/fakes/fakeKeyValueStore';
 import { createEntitlementStore } from '../../src/services/billing/entitlementStore';
 
+export const BILLING_REQUEST_METHODS = [
+  'getProducts',
+  'purchase',
+  'getEntitlements',
+  'restorePurchases',
+  'openManageSubscription',
+];
+
 /** Opens another store over the same services, as a restart does. It has not refreshed yet. */
 export const openEntitlementStore = async (services) => {
   const entitlements = createEntitlementStore(services);

@@ -1,10 +1,6 @@
-import { Linking } from 'react-native';
-
 import { BillingError } from './billingError';
 import { applyStoreTimeout } from './storeTimeout';
 import { PRODUCTS, PRODUCT_IDS, findProduct } from '../../config/products';
-
-const SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 
 const isGrantable = ({ productId, isVerified, isRevoked }) =>
   isVerified && !isRevoked && findProduct(productId) !== undefined;
@@ -14,7 +10,7 @@ const toGrant = ({ productId, expirationDateMs }) => ({
   expiresAt: expirationDateMs ? new Date(expirationDateMs).toISOString() : undefined,
 });
 
-/** Returns a BillingService over StoreKit 2. storeKit is the native module. */
+/** Implements the BillingService calls that use StoreKit 2. storeKit is the native module. */
 export const createAppStoreBilling = (storeKit) => {
   // A failure is ignored: the transaction stays unfinished, so getEntitlements retries it.
   const finishTransaction = ({ id }) => {
@@ -67,8 +63,6 @@ export const createAppStoreBilling = (storeKit) => {
     return getEntitlements();
   };
 
-  const openManageSubscription = () => Linking.openURL(SUBSCRIPTIONS_URL);
-
   const addPurchaseListener = (listener) => {
     const subscription = storeKit.addListener('onTransactionUpdated', listener);
     return () => subscription.remove();
@@ -79,7 +73,6 @@ export const createAppStoreBilling = (storeKit) => {
     purchase,
     getEntitlements,
     restorePurchases,
-    openManageSubscription,
     addPurchaseListener,
   };
 };

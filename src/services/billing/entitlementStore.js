@@ -9,28 +9,22 @@ import {
   evaluateEntitlement,
   replaceGrants,
 } from '../../domain/entitlement';
+import { createObservable } from '../../storage/observable';
 
 /** Holds the user's tier and runs every billing flow. docs/billing.md lists the rules. */
 export const createEntitlementStore = ({ billing, keyValueStore, network, clock }) => {
-  const listeners = new Set();
   let entitlement = FREE_ENTITLEMENT;
-  let state = evaluateEntitlement(entitlement, clock.getNow());
   let isCacheCurrent = true;
   let purchaseInProgress;
   let unsubscribeFromBilling;
 
-  const getState = () => state;
-
-  const subscribe = (listener) => {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  };
+  const evaluateAccess = () => evaluateEntitlement(entitlement, clock.getNow());
+  const { getState, setState, subscribe } = createObservable(evaluateAccess());
 
   const updateState = () => {
-    const nextState = evaluateEntitlement(entitlement, clock.getNow());
-    if (Object.keys(nextState).some((key) => nextState[key] !== state[key])) {
-      state = nextState;
-      listeners.forEach((listener) => listener());
+    const nextState = evaluateAccess();
+    if (Object.keys(nextState).some((key) => nextState[key] !== getState()[key])) {
+      setState(nextState);
     }
   };
 
@@ -95,7 +89,7 @@ export const createEntitlementStore = ({ billing, keyValueStore, network, clock 
     try {
       // The cache may lack a purchase from another device, which must not be paid for again.
       await verifyEntitlement();
-      if (canBuyProduct(state, findProduct(productId))) {
+      if (canBuyProduct(getState(), findProduct(productId))) {
         const grant = await billing.purchase(productId);
         await saveEntitlement(addGrants(entitlement, [grant], clock.getNow()));
       }

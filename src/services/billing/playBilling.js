@@ -1,12 +1,8 @@
-import { Linking } from 'react-native';
-
 import { BillingError } from './billingError';
 import { createPlayClient } from './playClient';
 import { applyStoreTimeout } from './storeTimeout';
 import { PRODUCTS, findProduct } from '../../config/products';
 import { createGrant, isSubscription } from '../../domain/entitlement';
-
-const SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 
 // Values of BillingClient.ProductType, Purchase.PurchaseState and PricingPhase.billingPeriod.
 const PRODUCT_TYPES = { subscription: 'subs', oneTime: 'inapp' };
@@ -32,7 +28,7 @@ const filterByState = (purchases, state) =>
 const includesProduct = (purchases, product) =>
   purchases.some(({ productIds }) => productIds.includes(product.id));
 
-/** Returns a BillingService over Google Play Billing. */
+/** Implements the BillingService calls that use Google Play Billing. */
 export const createPlayBilling = (nativeModule) => {
   const client = createPlayClient(nativeModule);
 
@@ -96,8 +92,6 @@ export const createPlayBilling = (nativeModule) => {
   // Play has no restore call and no sign-in prompt: the query covers the device's account.
   const restorePurchases = () => applyStoreTimeout(getEntitlements());
 
-  const openManageSubscription = () => Linking.openURL(SUBSCRIPTIONS_URL);
-
   const addPurchaseListener = (listener) =>
     client.addUpdateListener(({ purchases }) => {
       if (purchases.length > 0) {
@@ -110,7 +104,6 @@ export const createPlayBilling = (nativeModule) => {
     purchase,
     getEntitlements,
     restorePurchases,
-    openManageSubscription,
     addPurchaseListener,
   };
 };

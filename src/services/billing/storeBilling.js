@@ -1,11 +1,22 @@
 import { requireOptionalNativeModule } from 'expo';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createAppStoreBilling } from './appStoreBilling';
 import { BillingError } from './billingError';
 import { createPlayBilling } from './playBilling';
 
 const NATIVE_MODULE_NAME = 'StoreBilling';
+
+const STORES = {
+  ios: {
+    createAdapter: createAppStoreBilling,
+    subscriptionsUrl: 'https://apps.apple.com/account/subscriptions',
+  },
+  android: {
+    createAdapter: createPlayBilling,
+    subscriptionsUrl: 'https://play.google.com/store/account/subscriptions',
+  },
+};
 
 const rejectRequest = async () => {
   throw new BillingError('unavailable', `Native module ${NATIVE_MODULE_NAME} is not in this build`);
@@ -26,7 +37,9 @@ export const createStoreBilling = () => {
   if (!nativeModule) {
     return unavailableBilling;
   }
-  return Platform.OS === 'ios'
-    ? createAppStoreBilling(nativeModule)
-    : createPlayBilling(nativeModule);
+  const { createAdapter, subscriptionsUrl } = STORES[Platform.OS];
+  return {
+    ...createAdapter(nativeModule),
+    openManageSubscription: () => Linking.openURL(subscriptionsUrl),
+  };
 };

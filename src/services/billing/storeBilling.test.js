@@ -2,7 +2,11 @@ import { requireOptionalNativeModule } from 'expo';
 import { Linking, Platform } from 'react-native';
 
 import { createStoreBilling } from './storeBilling';
-import { openEntitlementStore, setUpEntitlements } from '../../../test/support/entitlementFixture';
+import {
+  BILLING_REQUEST_METHODS,
+  openEntitlementStore,
+  setUpEntitlements,
+} from '../../../test/support/entitlementFixture';
 import { PRODUCT_IDS } from '../../config/products';
 
 jest.mock('expo', () => ({ requireOptionalNativeModule: jest.fn() }));
@@ -26,18 +30,15 @@ describe('without the native module', () => {
     requireOptionalNativeModule.mockReturnValue(null);
   });
 
-  test.each([
-    'getProducts',
-    'purchase',
-    'getEntitlements',
-    'restorePurchases',
-    'openManageSubscription',
-  ])('%s reports that the module is missing', async (methodName) => {
-    await expect(createStoreBilling()[methodName]()).rejects.toMatchObject({
-      code: 'unavailable',
-      message: 'Native module StoreBilling is not in this build',
-    });
-  });
+  test.each(BILLING_REQUEST_METHODS)(
+    '%s reports that the module is missing',
+    async (methodName) => {
+      await expect(createStoreBilling()[methodName]()).rejects.toMatchObject({
+        code: 'unavailable',
+        message: 'Native module StoreBilling is not in this build',
+      });
+    },
+  );
 
   test('a launch keeps the cached tier', async () => {
     const { services } = await setUpEntitlements(PRODUCT_IDS.monthly);
