@@ -27,7 +27,7 @@ const AVATARS = {
       <path class="line" d="M13 27l-5-.8m5.5 3.8-4.7 1.5M35 27l5-.8M34.5 30l4.7 1.5"/>`,
   },
   bird: {
-    tone: 'blue',
+    tone: 'green',
     drawing: markup`
       <path d="M29 12c-4.5 0-6.5 3.5-7 7-1 3-7 3-13 1 1 8 6.5 13 14 13 8 0 12-5 12-12.5l5-2.5-5.3-1.7C34 13.7 31.8 12 29 12z"/>
       <circle class="cutout" cx="30" cy="17.3" r="1.3"/>

@@ -1,7 +1,7 @@
 import { renderDayCards } from './dayCards';
 import { renderAsNeededLog, renderPermission } from './fillInBlocks';
 import { renderEmergencyContacts, renderHeader } from './header';
-import { renderCompactSection, renderHeadedBlocks, renderSection } from './sections';
+import { renderCompactSection, renderPanelSection, renderSection } from './sections';
 import { BASE_STYLES } from './styles/base';
 import { CHECKLIST_STYLES } from './styles/checklist';
 import { COMPACT_STYLES } from './styles/compact';
@@ -30,8 +30,8 @@ export const renderSummaryHtml = (summary, layout) => {
     ${renderHeader(content)}
     ${renderEmergencyContacts(content.emergencyContacts)}
     ${content.sections.map(layout === 'compact' ? renderCompactSection : renderSection)}
-    ${renderHeadedBlocks(HEADINGS.checklist, content.days.flatMap(renderDayCards))}
-    ${renderHeadedBlocks(HEADINGS.asNeededLog, content.asNeededLogs.map(renderAsNeededLog))}
+    ${renderPanelSection(HEADINGS.checklist, content.days.flatMap(renderDayCards))}
+    ${renderPanelSection(HEADINGS.asNeededLog, content.asNeededLogs.map(renderAsNeededLog))}
     ${content.closingNote && markup`<p class="closing-note secondary small">${content.closingNote}</p>`}
     ${content.permission && renderPermission(content.permission)}
   </main>

@@ -1,6 +1,6 @@
 import { renderAvatar } from './avatars';
 import { markup } from './template';
-import { estimateLineCount } from '../textLength';
+import { estimateParagraphLines } from '../textLength';
 
 const MAX_UNBROKEN_LINES = 14;
 
@@ -65,9 +65,7 @@ const renderRow = (entry, paragraphs) => markup`
  */
 export const renderEntry = (entry, heading) => {
   const { paragraphs } = entry;
-  const isLong =
-    estimateLineCount(paragraphs.map(({ text }) => text).join('\n')) > MAX_UNBROKEN_LINES;
-  if (!isLong) {
+  if (estimateParagraphLines(paragraphs) <= MAX_UNBROKEN_LINES) {
     return markup`<div class="entry unbroken">${heading}${renderRow(entry, paragraphs)}</div>`;
   }
   return markup`

@@ -1,35 +1,51 @@
 // WebKit ignores break-after: avoid, so each heading sits inside its section's first unbroken block.
 import { renderEntry } from './entries';
 import { markup } from './template';
+import { estimateParagraphLines } from '../textLength';
 
-const renderHeading = ({ title, hint }) => markup`
+const MAX_UNBROKEN_SECTION_LINES = 12;
+
+/** A short section stays on one page, where nobody overlooks its last visit or medication. */
+const getBreakClass = ({ entries }) => {
+  const paragraphs = entries.flatMap((entry) => entry.paragraphs);
+  const lineCount = entries.length + estimateParagraphLines(paragraphs);
+  return lineCount <= MAX_UNBROKEN_SECTION_LINES && 'unbroken';
+};
+
+const renderHeading = (title, hint) => markup`
   <div class="section-heading">
     <h2>${title}</h2>
     ${hint && markup`<p class="secondary small">${hint}</p>`}
   </div>`;
 
-const renderEntries = ({ entries, notice }, heading) => markup`
-  ${entries.map((entry, index) => renderEntry(entry, index === 0 && heading))}
-  ${notice && markup`<div class="unbroken">${entries.length === 0 && heading}<p class="notice">${notice}</p></div>`}`;
+const renderNotice = (notice, heading) =>
+  markup`<div class="unbroken">${heading}<p class="notice">${notice}</p></div>`;
 
-export const renderSection = (section) =>
-  markup`<section class="${section.key}">${renderEntries(section, renderHeading(section))}</section>`;
+const renderBlocks = (heading, entries, notice) => [
+  entries.map((entry, index) => renderEntry(entry, index === 0 && heading)),
+  notice && renderNotice(notice, entries.length === 0 && heading),
+];
+
+export const renderSection = (section) => markup`
+  <section class="${section.key} ${getBreakClass(section)}">
+    ${renderBlocks(renderHeading(section.title, section.hint), section.entries, section.notice)}
+  </section>`;
 
 /** The card's narrow heading column has no room for the hint, which joins the notice instead. */
-export const renderCompactSection = ({ key, title, hint, notice, entries }) => {
-  const fullNotice = [hint && `${hint}.`, notice].filter(Boolean).join(' ');
+export const renderCompactSection = (section) => {
+  const notice = [section.hint && `${section.hint}.`, section.notice].filter(Boolean).join(' ');
   return markup`
-    <section class="card ${key}">
+    <section class="card ${section.key} ${getBreakClass(section)}">
       <div class="card-body">
-        ${renderEntries({ entries, notice: fullNotice }, renderHeading({ title }))}
+        ${renderBlocks(renderHeading(section.title), section.entries, notice)}
       </div>
     </section>`;
 };
 
-export const renderHeadedBlocks = (title, [firstBlock, ...otherBlocks]) =>
-  firstBlock &&
+export const renderPanelSection = (title, [firstPanel, ...otherPanels]) =>
+  firstPanel &&
   markup`
     <section>
-      <div class="unbroken">${renderHeading({ title })}${firstBlock}</div>
-      ${otherBlocks}
+      <div class="unbroken">${renderHeading(title)}${firstPanel}</div>
+      ${otherPanels}
     </section>`;

@@ -36,7 +36,7 @@ export const BASE_STYLES = markup`
   h2 { font-size: 1.15rem; }
   h3 { font-size: 1.1rem; }
   a { color: inherit; font-weight: bold; text-decoration: none; }
-  section { margin-top: 1.2rem; }
+  section { margin-top: 1rem; }
   .secondary { color: var(--secondary); }
   .secondary b { font-weight: normal; }
   .small { font-size: var(--small-size); }
@@ -63,7 +63,7 @@ export const BASE_STYLES = markup`
     padding-bottom: 0.25rem; border-bottom: 1px solid var(--outline);
   }
   .entry + .entry { border-top: 1px solid var(--divider); }
-  .entry-row { display: flex; align-items: flex-start; gap: 0 1rem; padding: 0.42rem 0; }
+  .entry-row { display: flex; align-items: flex-start; gap: 0 1rem; padding: 0.4rem 0; }
   .entry-label { flex: none; width: 6.2rem; font-weight: bold; }
   .entry-body { flex: 1; }
   .entry-aside { flex: none; width: 15.5rem; }
@@ -81,7 +81,7 @@ export const BASE_STYLES = markup`
 
   /* The padding reserves room on the lead's page for the first lines of the long text. */
   .long-text-lead { padding-bottom: 5rem; }
-  .long-text { margin-top: -5rem; padding-bottom: 0.42rem; }
+  .long-text { margin-top: -5rem; padding-bottom: 0.4rem; }
   .long-text p + p { margin-top: 0.4rem; }
 
   .pets .entry + .entry { border-top: 0; }

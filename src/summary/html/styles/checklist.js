@@ -1,8 +1,8 @@
 import { markup } from '../template';
 
 export const CHECKLIST_STYLES = markup`
-  .panel { margin-top: 0.8rem; border: 1px solid var(--outline); border-radius: 0.7rem; }
-  .panel > * { padding: 0.26rem 0.9rem; }
+  .panel { margin-top: 1rem; border: 1px solid var(--outline); border-radius: 0.7rem; }
+  .panel > * { padding: 0.32rem 0.9rem; }
   .panel > * + * { border-top: 1px solid var(--divider); }
   .panel > :last-child { border-radius: 0 0 0.65rem 0.65rem; }
   .panel-heading {
