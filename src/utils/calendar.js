@@ -23,3 +23,7 @@ export const getIsoWeekday = (date) => getISODay(parseISO(date));
 /** Lists every date from startDate through endDate, both inclusive. */
 export const listDates = (startDate, endDate) =>
   eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map(toCalendarDate);
+
+/** Lists the seven ISO weekdays, beginning with firstWeekday. */
+export const listWeekdays = (firstWeekday) =>
+  Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);

@@ -35,7 +35,7 @@ const tagsSchema = z
   .array(createRequiredTextSchema(MAX_SINGLE_LINE_LENGTH, 'Enter a tag.'), 'Enter a list of tags.')
   .max(MAX_TAGS_PER_PACKET, `Use ${MAX_TAGS_PER_PACKET} tags or fewer.`);
 
-const vetAuthorizationSchema = z.object({
+export const vetAuthorizationSchema = z.object({
   ownerName: optionalLineSchema,
   sitterName: optionalLineSchema,
   spendingLimit: optionalLineSchema,
@@ -52,34 +52,38 @@ const hasValidPetReferences = (sections) =>
   );
 const PET_REFERENCE_MESSAGE = 'An item belongs to a pet that is missing.';
 
+/** Creates an object schema whose startDate and endDate must form a valid trip. */
+export const createTripSchema = (shape) =>
+  z
+    .object(shape)
+    .refine(isDateRangeOrdered, {
+      path: ['endDate'],
+      error: 'Choose an end date on or after the start date.',
+    })
+    .refine(isWithinTripLimit, {
+      path: ['endDate'],
+      error: `Choose a trip of ${MAX_TRIP_DAYS} days or fewer.`,
+    });
+
 /** A packet's own fields, without its sections: the form of a packet in a backup. */
-export const packetFieldsSchema = z
-  .object({
-    id: idSchema,
-    title: createRequiredTextSchema(MAX_TITLE_LENGTH, 'Enter a title for this packet.'),
-    startDate: makeOptional(dateSchema),
-    endDate: makeOptional(dateSchema),
-    departureTime: makeOptional(timeSchema),
-    returnTime: makeOptional(timeSchema),
-    status: z.enum(['draft', 'ready', 'archived'], 'Choose draft, ready or archived.'),
-    isManualDraft: makeOptional(booleanSchema),
-    tags: tagsSchema,
-    homeAddress: optionalLineSchema,
-    notes: optionalParagraphSchema,
-    vetAuthorization: makeOptional(vetAuthorizationSchema),
-    templateSourceId: makeOptional(idSchema),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-    lastExportedAt: makeOptional(timestampSchema),
-  })
-  .refine(isDateRangeOrdered, {
-    path: ['endDate'],
-    error: 'Choose an end date on or after the start date.',
-  })
-  .refine(isWithinTripLimit, {
-    path: ['endDate'],
-    error: `Choose a trip of ${MAX_TRIP_DAYS} days or fewer.`,
-  });
+export const packetFieldsSchema = createTripSchema({
+  id: idSchema,
+  title: createRequiredTextSchema(MAX_TITLE_LENGTH, 'Enter a title for this packet.'),
+  startDate: makeOptional(dateSchema),
+  endDate: makeOptional(dateSchema),
+  departureTime: makeOptional(timeSchema),
+  returnTime: makeOptional(timeSchema),
+  status: z.enum(['draft', 'ready', 'archived'], 'Choose draft, ready or archived.'),
+  isManualDraft: makeOptional(booleanSchema),
+  tags: tagsSchema,
+  homeAddress: optionalLineSchema,
+  notes: optionalParagraphSchema,
+  vetAuthorization: makeOptional(vetAuthorizationSchema),
+  templateSourceId: makeOptional(idSchema),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  lastExportedAt: makeOptional(timestampSchema),
+});
 
 const reusableSectionsShape = {
   pets: z.array(petSchema),

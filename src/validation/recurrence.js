@@ -6,7 +6,7 @@ const WEEKDAYS_MESSAGE = 'Choose at least one day of the week.';
 const INTERVAL_MESSAGE = 'Enter a whole number of days, 2 or more.';
 
 /** ISO weekdays: 1 is Monday, 7 is Sunday. */
-export const weekdaysSchema = z
+const weekdaysSchema = z
   .array(z.literal([1, 2, 3, 4, 5, 6, 7], WEEKDAYS_MESSAGE), WEEKDAYS_MESSAGE)
   .min(1, WEEKDAYS_MESSAGE);
 

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import MonthCalendar from './MonthCalendar';
+import { useLocale } from '../../context/LocaleContext';
+import { describeTripDates, hasTripDates } from '../../domain/trip';
+import AppText from '../AppText';
+import Button from '../Button';
+import Sheet from '../sheets/Sheet';
+
+const DateRangeSheet = ({ title, initialRange, onSelect, onClose }) => {
+  const { formatter, today } = useLocale();
+  const [range, setRange] = useState({
+    startDate: initialRange.startDate ?? '',
+    endDate: initialRange.endDate ?? '',
+  });
+  const { startDate, endDate } = range;
+
+  const handleDatePress = (date) => {
+    const completesRange = startDate && !endDate && date >= startDate;
+    setRange(completesRange ? { startDate, endDate: date } : { startDate: date, endDate: '' });
+  };
+
+  const handleDone = () => {
+    onClose();
+    onSelect(range);
+  };
+
+  const prompt = startDate ? 'Now tap the last day.' : 'Tap the first day, then the last.';
+
+  return (
+    <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={handleDone} />}>
+      <AppText aria-live="polite" color="secondaryText">
+        {hasTripDates(range) ? describeTripDates(range, formatter, today) : prompt}
+      </AppText>
+      <MonthCalendar
+        initialDate={startDate}
+        selectedDates={[startDate, endDate]}
+        highlightedRange={range}
+        onDatePress={handleDatePress}
+      />
+    </Sheet>
+  );
+};
+
+export default DateRangeSheet;

@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+
+import { useLocale } from '../../context/LocaleContext';
+import { describeTripDates } from '../../domain/trip';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/theme';
+import AppText from '../AppText';
+import StatusBadge from '../packets/StatusBadge';
+import ScreenHeader from '../ScreenHeader';
+import Touchable from '../Touchable';
+
+const DetailHeader = ({ packet, mainActions, menu, onEditTrip, children }) => {
+  const { formatter, today } = useLocale();
+  const isWide = useIsWideLayout();
+
+  const tripSummary = (
+    <Touchable
+      accessibilityHint="Opens the trip details"
+      hitSlop={10}
+      style={[styles.tripSummary, !isWide && styles.belowTitle]}
+      onPress={onEditTrip}
+    >
+      <AppText variant="small" color="secondaryText">
+        {describeTripDates(packet, formatter, today)}
+      </AppText>
+      <StatusBadge status={packet.status} />
+    </Touchable>
+  );
+
+  return (
+    <ScreenHeader
+      title={packet.title}
+      titleAccessory={isWide && tripSummary}
+      actions={
+        <>
+          {mainActions}
+          {menu}
+        </>
+      }
+    >
+      {!isWide && tripSummary}
+      {children}
+    </ScreenHeader>
+  );
+};
+
+const styles = StyleSheet.create({
+  tripSummary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    flexShrink: 1,
+  },
+  belowTitle: {
+    marginLeft: MIN_TOUCH_SIZE + spacing.sm,
+    marginRight: MIN_TOUCH_SIZE,
+    marginTop: -2,
+  },
+});
+
+export default DetailHeader;

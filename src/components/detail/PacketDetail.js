@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import DetailHeader from './DetailHeader';
+import DetailPage from './DetailPage';
+import PacketMenu from './PacketMenu';
+import SectionChips from './SectionChips';
+import { DETAIL_SECTION_KEYS, getTargetSectionKey } from './sections';
+import SectionSidebar from './SectionSidebar';
+import { FormHostProvider } from '../../context/FormHostContext';
+import { useEditorPane } from '../../hooks/useEditorPane';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useSectionScroll } from '../../hooks/useSectionScroll';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import StandaloneExportSheet from '../export/StandaloneExportSheet';
+import PacketEditor from '../forms/PacketEditor';
+import Screen from '../Screen';
+
+const PacketDetail = ({ packet }) => {
+  const navigation = useNavigation();
+  const isWide = useIsWideLayout();
+  const { pane, formHost, openEditor, closePane } = useEditorPane(packet.id);
+  const { activeKey, scrollToSection, setInitialSection, pageProps } =
+    useSectionScroll(DETAIL_SECTION_KEYS);
+  const [isExporting, setIsExporting] = useState(false);
+
+  // A form that opened in the pane fills the screen once the screen turns narrow.
+  const isFormFullScreen = Boolean(pane.target) && !isWide;
+
+  // An unsaved dose in the pane must not be mistaken for part of the summary.
+  const runAfterPaneCloses = async (action) => {
+    if (await closePane()) {
+      action();
+    }
+  };
+  const handlePreview = () =>
+    runAfterPaneCloses(() => navigation.navigate('Preview', { packetId: packet.id }));
+  const handleExport = () => runAfterPaneCloses(() => setIsExporting(true));
+
+  const handleOpenEditor = (target) => {
+    if (isWide) {
+      setInitialSection(getTargetSectionKey(target));
+    }
+    openEditor(target);
+  };
+
+  const handleSelectSection = (sectionKey) =>
+    pane.target
+      ? runAfterPaneCloses(() => setInitialSection(sectionKey))
+      : scrollToSection(sectionKey);
+
+  const mainActions = (
+    <ButtonRow>
+      <Button label="Preview" icon="eye-outline" variant="outlined" onPress={handlePreview} />
+      <Button label="Export" icon="export-variant" onPress={handleExport} />
+    </ButtonRow>
+  );
+
+  const header = (
+    <DetailHeader
+      packet={packet}
+      onEditTrip={() => handleOpenEditor({ form: 'trip' })}
+      mainActions={isWide && mainActions}
+      menu={
+        <PacketMenu
+          packet={packet}
+          onPreview={handlePreview}
+          onExport={handleExport}
+          onOpenEditor={handleOpenEditor}
+          onBeforeOpen={closePane}
+        />
+      }
+    >
+      {!isWide && <SectionChips packet={packet} activeKey={activeKey} onSelect={scrollToSection} />}
+    </DetailHeader>
+  );
+
+  return (
+    <Screen
+      header={!isFormFullScreen && header}
+      footer={!isWide && !pane.target && mainActions}
+      isNested={isFormFullScreen}
+    >
+      <View style={styles.split}>
+        {isWide && (
+          <SectionSidebar
+            packet={packet}
+            activeKey={activeKey}
+            target={pane.target}
+            onSelect={handleSelectSection}
+            onOpenEditor={handleOpenEditor}
+          />
+        )}
+        <View style={styles.fill}>
+          {pane.target ? (
+            <FormHostProvider host={formHost}>
+              <PacketEditor key={pane.key} packet={packet} target={pane.target} />
+            </FormHostProvider>
+          ) : (
+            <DetailPage packet={packet} onOpenEditor={handleOpenEditor} {...pageProps} />
+          )}
+        </View>
+      </View>
+      {isExporting && (
+        <StandaloneExportSheet
+          packet={packet}
+          onOpenEditor={handleOpenEditor}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+});
+
+export default PacketDetail;

@@ -1,0 +1,55 @@
+import { useCallback } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { hasTripDates } from '../../domain/trip';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useLoadSummary } from '../../hooks/useLoadSummary';
+import { renderSummaryHtml } from '../../summary';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import LoadingState from '../LoadingState';
+
+/** Shows the PDF's own HTML. */
+const SummaryView = ({ packet, options: { layout, includeSensitive }, onOpenEditor }) => {
+  const { HtmlView } = useServices();
+  const isAppActive = useIsAppActive();
+  const loadSummary = useLoadSummary(packet, includeSensitive);
+  const {
+    value: html,
+    error,
+    retry,
+  } = useAsyncValue(
+    useCallback(async () => renderSummaryHtml(await loadSummary(), layout), [loadSummary, layout]),
+  );
+
+  if (layout === 'dayByDay' && !hasTripDates(packet)) {
+    return (
+      <EmptyState
+        illustration="calendar"
+        title="Day-by-Day needs trip dates"
+        message="Add your first and last day, and each day gets its own checklist."
+      >
+        <Button label="Add trip dates" onPress={() => onOpenEditor({ form: 'trip' })} />
+      </EmptyState>
+    );
+  }
+  if (error) {
+    return (
+      <EmptyState
+        illustration="error"
+        title="Couldn’t show the preview"
+        message="Your packet wasn’t changed."
+      >
+        <Button label="Try again" onPress={retry} />
+      </EmptyState>
+    );
+  }
+  // Keeps door codes out of the app switcher's snapshot.
+  if (!html || (includeSensitive && !isAppActive)) {
+    return <LoadingState label="Preparing the summary" />;
+  }
+  return <HtmlView html={html} accessibilityLabel="Summary preview" />;
+};
+
+export default SummaryView;

@@ -1,0 +1,13 @@
+import { isActive } from './status';
+import { hasTripEnded } from './trip';
+import { formatList } from '../utils/text';
+
+/** Returns what a draft lacks, such as 'a pet and a contact', or '' if it lacks nothing. */
+export const describeMissingRequirements = ({ pets, hasContact }) =>
+  formatList([pets.length === 0 && 'a pet', !hasContact && 'a contact'].filter(Boolean));
+
+export const isEditedSinceExport = ({ updatedAt, lastExportedAt }) =>
+  Boolean(lastExportedAt) && Date.parse(updatedAt) > Date.parse(lastExportedAt);
+
+/** A past packet is archived or its trip has ended. It can be used again with new dates. */
+export const isPastPacket = (packet, today) => !isActive(packet) || hasTripEnded(packet, today);

@@ -1,0 +1,66 @@
+import BackupProgress from '../components/backup/BackupProgress';
+import BackupResultSheet from '../components/backup/BackupResultSheet';
+import Button from '../components/Button';
+import InfoCard from '../components/InfoCard';
+import Notice from '../components/Notice';
+import Screen from '../components/Screen';
+import ScreenHeader from '../components/ScreenHeader';
+import ScrollContent from '../components/ScrollContent';
+import { useBackupActions } from '../hooks/useBackupActions';
+import { useLastBackupText } from '../hooks/useLastBackupText';
+
+const BackupScreen = () => {
+  const { progress, result, clearResult, shareBackup, saveBackup, restoreBackup, importBackup } =
+    useBackupActions();
+  const lastBackupText = useLastBackupText();
+  const isBusy = Boolean(progress);
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Backup & Restore" />}
+      footer={progress && <BackupProgress {...progress} />}
+    >
+      <ScrollContent>
+        <InfoCard
+          icon="tray-arrow-up"
+          tone="success"
+          title="Back up"
+          subtitle={lastBackupText}
+          message="One file with all your packets, photos and templates."
+        >
+          <Notice
+            tone="warning"
+            icon="key-outline"
+            message="A backup holds your access notes, door codes included. Keep it somewhere private."
+          />
+          <Button label="Create backup" disabled={isBusy} onPress={shareBackup} />
+          <Button
+            label="Save to a folder"
+            variant="outlined"
+            disabled={isBusy}
+            onPress={saveBackup}
+          />
+        </InfoCard>
+        <InfoCard
+          icon="tray-arrow-down"
+          tone="info"
+          title="Import"
+          message="Adds a backup’s packets as new copies. Everything here stays."
+        >
+          <Button label="Import" variant="outlined" disabled={isBusy} onPress={importBackup} />
+        </InfoCard>
+        <InfoCard
+          icon="backup-restore"
+          tone="warning"
+          title="Restore"
+          message="Replaces everything on this device with a backup."
+        >
+          <Button label="Restore" variant="outlined" disabled={isBusy} onPress={restoreBackup} />
+        </InfoCard>
+      </ScrollContent>
+      {result && <BackupResultSheet result={result} onClose={clearResult} />}
+    </Screen>
+  );
+};
+
+export default BackupScreen;

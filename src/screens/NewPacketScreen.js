@@ -1,0 +1,28 @@
+import NewPacketForm from '../components/forms/NewPacketForm';
+import { FormHostProvider } from '../context/FormHostContext';
+import { listDatedItems } from '../domain/redating';
+import { useScreenFormHost } from '../hooks/useScreenFormHost';
+
+const NewPacketScreen = ({ navigation, route }) => {
+  const formHost = useScreenFormHost();
+
+  // Back leads to the Active tab, also when the packet was started from Templates.
+  const handleCreated = (packet) => {
+    const params = { packetId: packet.id };
+    const needsReview = packet.startDate && listDatedItems(packet).length > 0;
+    const routes = [
+      { name: 'Home' },
+      { name: 'PacketDetail', params },
+      needsReview && { name: 'ScheduleReview', params },
+    ].filter(Boolean);
+    navigation.reset({ index: routes.length - 1, routes });
+  };
+
+  return (
+    <FormHostProvider host={formHost}>
+      <NewPacketForm templateId={route.params.templateId} onCreated={handleCreated} />
+    </FormHostProvider>
+  );
+};
+
+export default NewPacketScreen;

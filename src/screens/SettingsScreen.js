@@ -1,0 +1,96 @@
+import { Divider } from 'react-native-paper';
+
+import appConfig from '../../app.json';
+import AppText from '../components/AppText';
+import Card from '../components/Card';
+import LayoutChips from '../components/export/LayoutChips';
+import FieldFrame from '../components/fields/FieldFrame';
+import HeaderSurface from '../components/HeaderSurface';
+import Icon from '../components/Icon';
+import IconTile from '../components/IconTile';
+import InfoCard from '../components/InfoCard';
+import ListRow from '../components/ListRow';
+import ProBadge from '../components/ProBadge';
+import Screen from '../components/Screen';
+import ScrollContent from '../components/ScrollContent';
+import SwitchRow from '../components/SwitchRow';
+import TabTitle from '../components/TabTitle';
+import TierCard from '../components/upgrade/TierCard';
+import { useEntitlement, useSettings, useStores } from '../context/StoresContext';
+import { resolveLayout } from '../domain/tier';
+import { useFeature } from '../hooks/useFeature';
+import { useLastBackupText } from '../hooks/useLastBackupText';
+import { useTask } from '../hooks/useTask';
+
+const SettingsScreen = ({ navigation }) => {
+  const { settingsStore } = useStores();
+  const { defaultLayout, includeSensitiveDefault } = useSettings();
+  const { tier } = useEntitlement();
+  const templates = useFeature('templates');
+  const lastBackupText = useLastBackupText();
+  const { runTask } = useTask();
+
+  const updateSettings = (changes) => runTask(() => settingsStore.updateSettings(changes));
+
+  const handleOpenTemplates = async () => {
+    if (await templates.requestAccess()) {
+      navigation.navigate('Templates');
+    }
+  };
+
+  return (
+    <Screen
+      header={
+        <HeaderSurface>
+          <TabTitle title="Settings" />
+        </HeaderSurface>
+      }
+    >
+      <ScrollContent>
+        <TierCard />
+        <Card isList>
+          <ListRow
+            title="Backup & Restore"
+            details={[lastBackupText]}
+            leading={<IconTile icon="backup-restore" tone="info" />}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <Divider />
+          <ListRow
+            title="Templates"
+            details={['Start each trip filled in']}
+            leading={<IconTile icon="bookmark-outline" tone="warning" />}
+            trailing={templates.isLocked ? <ProBadge /> : <Icon name="chevron-right" />}
+            onPress={handleOpenTemplates}
+          />
+        </Card>
+        <InfoCard icon="export-variant" tone="success" title="Exports">
+          <FieldFrame label="Default layout">
+            <LayoutChips
+              layout={resolveLayout(tier, defaultLayout)}
+              onChange={(layout) => updateSettings({ defaultLayout: layout })}
+            />
+          </FieldFrame>
+          <SwitchRow
+            label="Include sensitive access notes by default"
+            hint="You can still change it for each export."
+            value={includeSensitiveDefault}
+            onChange={(isOn) => updateSettings({ includeSensitiveDefault: isOn })}
+          />
+        </InfoCard>
+        <InfoCard
+          icon="shield-lock-outline"
+          tone="neutral"
+          title="Privacy"
+          message="No data leaves your device unless you export. Petbrief has no account, no tracking and no cloud copy. Your packets live only on this device, so create a backup now and then."
+        />
+        <AppText variant="caption" color="secondaryText" align="center">
+          {`Petbrief ${appConfig.expo.version}`}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+export default SettingsScreen;
