@@ -13,16 +13,14 @@ const describeWeekdays = (weekdays, formatter) => {
   return formatList(sortedWeekdays.map((weekday) => formatter.formatWeekday(weekday, width)));
 };
 
-const describeRecurrence = (packet, recurrence, formatter) => {
+const describeFrequency = (packet, recurrence, formatter) => {
   switch (recurrence.type) {
     case 'daily':
       return 'Every day';
     case 'weekly':
       return `Every ${describeWeekdays(recurrence.weekdays, formatter)}`;
-    case 'interval': {
-      const firstDateText = describeDate(packet, recurrence.firstDueDate, formatter);
-      return `Every ${recurrence.intervalDays} days, starting ${firstDateText}`;
-    }
+    case 'interval':
+      return `Every ${recurrence.intervalDays} days`;
     case 'once':
       return `Once, on ${describeDate(packet, recurrence.dueDate, formatter, { withWeekday: true })}`;
     case 'asNeeded':
@@ -32,27 +30,39 @@ const describeRecurrence = (packet, recurrence, formatter) => {
   }
 };
 
-const describeDateBounds = (packet, { startDate, endDate }, formatter) =>
-  [
-    startDate && `from ${describeDate(packet, startDate, formatter)}`,
-    endDate && `until ${describeDate(packet, endDate, formatter)}`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+/**
+ * States an item's schedule as lists of short phrases, between which a line may break:
+ * { timePhrases: ['7:00 AM', '7:00 PM'], recurrencePhrases: ['Every day', 'until Mar 13'] }.
+ */
+export const listSchedulePhrases = (packet, sectionKey, item, formatter) => {
+  const recurrence = getRecurrence(sectionKey, item);
+  if (!recurrence) {
+    return { timePhrases: [], recurrencePhrases: [NO_SCHEDULE_TEXT] };
+  }
 
-const describeTimes = (item, formatter) =>
-  getItemTimes(item).map(formatter.formatTime).join(', ') || ANY_TIME_TEXT;
+  const describeBound = (word, date) => date && `${word} ${describeDate(packet, date, formatter)}`;
+  const recurrencePhrases = [
+    describeFrequency(packet, recurrence, formatter),
+    describeBound('starting', recurrence.firstDueDate),
+    describeBound('from', item.startDate),
+    describeBound('until', item.endDate),
+  ].filter(Boolean);
+
+  if (isAsNeeded(item)) {
+    return { timePhrases: [], recurrencePhrases };
+  }
+  const times = getItemTimes(item);
+  return {
+    timePhrases: times.length > 0 ? times.map(formatter.formatTime) : [ANY_TIME_TEXT],
+    recurrencePhrases,
+  };
+};
 
 /** States an item's schedule in words. timesText is undefined if the item is never scheduled. */
 export const describeSchedule = (packet, sectionKey, item, formatter) => {
-  const recurrence = getRecurrence(sectionKey, item);
-  if (!recurrence) {
-    return { timesText: undefined, recurrenceText: NO_SCHEDULE_TEXT };
-  }
-  const frequencyText = describeRecurrence(packet, recurrence, formatter);
-  const boundsText = describeDateBounds(packet, item, formatter);
+  const phrases = listSchedulePhrases(packet, sectionKey, item, formatter);
   return {
-    timesText: isAsNeeded(item) ? undefined : describeTimes(item, formatter),
-    recurrenceText: boundsText ? `${frequencyText}, ${boundsText}` : frequencyText,
+    timesText: phrases.timePhrases.join(', ') || undefined,
+    recurrenceText: phrases.recurrencePhrases.join(', '),
   };
 };

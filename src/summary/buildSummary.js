@@ -4,7 +4,8 @@
 //   label                 whose or what it is: a pet's name, a role, '10 visits'
 //   title, amount, badge  'Insulin', '2 units', 'With food'
 //   details, avatar       a pet's breed and age; its { species, photo }
-//   headline, lines       when: '7:00 AM', then ['Every day', ...]
+//   headline, subheadline when, in phrases: ['7:00 AM', '7:00 PM'], ['Every day', 'until Mar 13']
+//   lines                 further lines on when: ['First dose Mar 12, 7:00 AM']
 //   phones                [{ text, url }]
 //   paragraphs            [{ label, text, isSecondary, basicOnlyName }]
 import { buildAsNeededLogs, buildCareEntries } from './content/careEntries';

@@ -21,11 +21,12 @@ const renderItemName = ({ title, amount }) => [title, amount].filter(Boolean).jo
 const renderPhones = (phones) => phones.map(({ text }) => text).join(' or ');
 
 const renderEntry = (entry) => {
-  const { label, badge, details, headline, lines = [], phones = [], paragraphs } = entry;
+  const { label, badge, details, paragraphs } = entry;
+  const { headline = [], subheadline = [], lines = [], phones = [] } = entry;
   const text = joinLines([
     joinDetails([renderItemName(entry), details, badge]),
-    joinDetails([headline, lines[0]]),
-    ...lines.slice(1),
+    joinDetails([headline.join(', '), subheadline.join(', ')]),
+    ...lines,
     renderPhones(phones),
     ...paragraphs.map((paragraph) => addLabel(paragraph.label, paragraph.text)),
   ]);

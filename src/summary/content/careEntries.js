@@ -2,7 +2,7 @@
 import { removeEmptyParagraphs } from './paragraphs';
 import { groupDoseSteps } from '../../domain/doseSteps';
 import { isAsNeeded, isNotDue, sortRoutines } from '../../domain/schedule';
-import { describeSchedule, NOT_DUE_TEXT } from '../../domain/scheduleText';
+import { describeSchedule, listSchedulePhrases, NOT_DUE_TEXT } from '../../domain/scheduleText';
 import { groupByKey, removeDuplicates } from '../../utils/collections';
 import { formatList, joinDetails } from '../../utils/text';
 import { CARE_SECTION_KEYS } from '../../validation/items';
@@ -49,26 +49,40 @@ const describeDueDates = (tasks, formatter) =>
     removeDuplicates(tasks.map(({ date }) => date)).map((date) => formatter.formatDate(date)),
   );
 
-const buildCareEntry = ({ packet, formatter, petNames }, sectionKey, item, itemTasks) => {
-  const { timesText, recurrenceText } = describeSchedule(packet, sectionKey, item, formatter);
-  const recurrenceType = item.recurrence?.type;
-  // The recurrence text of a 'once' item already gives its only date.
-  const showsDoseDates = sectionKey === 'medications' && recurrenceType !== 'once';
-  const [headline, ...lines] = [
-    isNotDue(packet, sectionKey, item, itemTasks.length) && NOT_DUE_TEXT,
-    timesText,
-    recurrenceText,
-    ...(showsDoseDates ? describeFirstAndLastDose(itemTasks, formatter) : []),
-  ].filter(Boolean);
-
+const buildScheduleFields = ({ packet, formatter }, sectionKey, item, itemTasks) => {
+  const { timePhrases, recurrencePhrases } = listSchedulePhrases(
+    packet,
+    sectionKey,
+    item,
+    formatter,
+  );
+  if (isNotDue(packet, sectionKey, item, itemTasks.length)) {
+    return {
+      headline: [NOT_DUE_TEXT],
+      lines: [joinDetails([timePhrases.join(', '), recurrencePhrases.join(', ')])],
+    };
+  }
+  if (timePhrases.length === 0) {
+    return { headline: recurrencePhrases };
+  }
+  // The recurrence of a 'once' item already gives its only date.
+  const showsDoseDates = sectionKey === 'medications' && item.recurrence?.type !== 'once';
   return {
-    ...describeCareItem(sectionKey, item, petNames),
-    headline,
-    lines,
+    headline: timePhrases,
+    subheadline: recurrencePhrases,
+    lines: showsDoseDates ? describeFirstAndLastDose(itemTasks, formatter) : [],
+  };
+};
+
+const buildCareEntry = (context, sectionKey, item, itemTasks) => {
+  const isInterval = item.recurrence?.type === 'interval';
+  return {
+    ...describeCareItem(sectionKey, item, context.petNames),
+    ...buildScheduleFields(context, sectionKey, item, itemTasks),
     paragraphs: removeEmptyParagraphs([
       {
         label: 'Due on',
-        text: recurrenceType === 'interval' && describeDueDates(itemTasks, formatter),
+        text: isInterval && describeDueDates(itemTasks, context.formatter),
       },
       { text: getInstructions(item) },
       { label: 'Storage', text: item.storage, isSecondary: true },

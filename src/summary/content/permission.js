@@ -16,9 +16,9 @@ export const buildPermission = (context) => {
     fields: [
       { label: 'Pets', value: formatList([...context.petNames.values()]) },
       { label: 'Dates', value: describeTrip(context) },
+      { label: 'Owner', value: vetAuthorization.ownerName },
       { label: 'Sitter', value: vetAuthorization.sitterName },
       { label: 'Spending limit', value: vetAuthorization.spendingLimit },
-      { label: 'Owner', value: vetAuthorization.ownerName },
     ],
     signatureLabels: ['Owner’s signature', 'Date'],
   };

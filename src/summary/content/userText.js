@@ -1,3 +1,4 @@
+const REFERENCE_KEYS = ['id', 'petId', 'photoPath'];
 const LINE_BREAK = /\r\n?|[\u2028\u2029]/g;
 const DIRECTION_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
@@ -24,7 +25,7 @@ export const normalizeText = (text) =>
     .map(isolateDirection)
     .join('\n');
 
-/** Applies normalizeText to every string in value, at any depth. */
+/** Applies normalizeText to every string in value, at any depth, except references. */
 export const normalizeRecordText = (value) => {
   if (typeof value === 'string') {
     return normalizeText(value);
@@ -34,7 +35,10 @@ export const normalizeRecordText = (value) => {
   }
   if (value && typeof value === 'object') {
     return Object.fromEntries(
-      Object.entries(value).map(([key, child]) => [key, normalizeRecordText(child)]),
+      Object.entries(value).map(([key, child]) => [
+        key,
+        REFERENCE_KEYS.includes(key) ? child : normalizeRecordText(child),
+      ]),
     );
   }
   return value;

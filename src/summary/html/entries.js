@@ -24,29 +24,20 @@ const renderParagraph = ({ label, text, isSecondary }) => {
 const renderTitle = (entry) => markup`
   <p class="entry-title">
     ${renderItemName(entry)}
-    ${entry.details && markup`<span class="secondary">${entry.details}</span>`}
+    ${entry.details && markup`<span class="phrase secondary">${entry.details}</span>`}
     ${entry.badge && markup`<span class="badge small">${entry.badge}</span>`}
   </p>`;
 
-/** Wraps each time of a list, so that a line never ends between '7:00' and 'PM'. */
-const renderHeadline = (headline) =>
-  headline
-    .split(', ')
-    .map((part, index, parts) => markup`<b>${part}${index < parts.length - 1 && ','}</b> `);
-
-const renderAside = ({ headline, lines: [firstLine, ...otherLines] = [], phones }) => {
-  if (phones) {
-    return markup`<div class="entry-aside">${renderPhones(phones)}</div>`;
-  }
-  return (
-    headline &&
-    markup`
-      <div class="entry-aside">
-        <p class="headline">${renderHeadline(headline)}<span>${firstLine}</span></p>
-        ${otherLines.map((line) => markup`<p>${line}</p>`)}
-      </div>`
+/** Each phrase wraps as a whole, so a line never ends inside a time or a date. */
+const renderPhrases = (phrases) =>
+  phrases.map(
+    (phrase, index) =>
+      markup`<span class="phrase">${phrase}${index < phrases.length - 1 && ','}</span> `,
   );
-};
+
+const renderSchedule = ({ headline, subheadline = [], lines = [] }) => markup`
+  <p><b class="headline">${renderPhrases(headline)}</b>${renderPhrases(subheadline)}</p>
+  ${lines.map((line) => markup`<p>${line}</p>`)}`;
 
 const renderRow = (entry, paragraphs) => markup`
   <div class="entry-row">
@@ -56,7 +47,8 @@ const renderRow = (entry, paragraphs) => markup`
       ${entry.title && renderTitle(entry)}
       ${paragraphs.map(renderParagraph)}
     </div>
-    ${renderAside(entry)}
+    ${entry.headline && markup`<div class="entry-aside">${renderSchedule(entry)}</div>`}
+    ${entry.phones && markup`<div class="entry-aside">${renderPhones(entry.phones)}</div>`}
   </div>`;
 
 /**

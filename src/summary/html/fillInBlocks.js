@@ -31,7 +31,7 @@ export const renderPermission = ({ statement, fields, signatureLabels }) => mark
   <section class="permission unbroken">
     <h2>${HEADINGS.permission}</h2>
     <p class="permission-statement">${statement}</p>
-    ${fields.map(renderPermissionField)}
+    <div class="permission-fields">${fields.map(renderPermissionField)}</div>
     <div class="signatures secondary small">
       ${signatureLabels.map((label) => markup`<p>${label}</p>`)}
     </div>

@@ -1,14 +1,16 @@
 import { renderPhones } from './entries';
 import { markup } from './template';
-import { joinDetails } from '../../utils/text';
 import { HEADINGS } from '../layouts';
+
+const renderTripLine = (parts) =>
+  markup`<p class="trip-line">${parts.filter(Boolean).map((part) => markup`<span>${part}</span>`)}</p>`;
 
 export const renderHeader = (content) => markup`
   <header>
     <div class="trip">
       <h1>${content.title}</h1>
-      <p>${joinDetails([content.tripText, content.homeAddress])}</p>
-      <p>${joinDetails(content.handoffLines)}</p>
+      ${renderTripLine([content.tripText, content.homeAddress])}
+      ${renderTripLine(content.handoffLines)}
     </div>
     <div class="metadata secondary small">
       <p>${content.layoutText}</p>

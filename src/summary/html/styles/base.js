@@ -41,6 +41,7 @@ export const BASE_STYLES = markup`
   .secondary b { font-weight: normal; }
   .small { font-size: var(--small-size); }
   .paragraph { white-space: pre-wrap; }
+  .phrase { display: inline-block; }
   .unbroken { break-inside: avoid; page-break-inside: avoid; }
   .blank { display: inline-block; width: 3.2rem; border-bottom: 1px solid var(--secondary); }
 
@@ -49,6 +50,7 @@ export const BASE_STYLES = markup`
     padding-bottom: 0.8rem; border-bottom: 0.2rem solid var(--primary);
   }
   .trip { flex: 1; }
+  .trip-line span + span::before { content: ' · '; }
   .metadata { flex: none; text-align: right; }
 
   .emergency {
@@ -67,8 +69,7 @@ export const BASE_STYLES = markup`
   .entry-label { flex: none; width: 6.2rem; font-weight: bold; }
   .entry-body { flex: 1; }
   .entry-aside { flex: none; width: 15.5rem; }
-  .headline > * { display: inline-block; }
-  .headline b:last-of-type { margin-right: 0.2rem; }
+  .headline .phrase:last-child { margin-right: 0.2rem; }
   .badge {
     display: inline-block; margin-left: 0.2rem; padding: 0 0.6rem; border-radius: 1rem;
     background: var(--amber-tint); color: var(--amber); font-weight: bold;
@@ -97,10 +98,10 @@ export const BASE_STYLES = markup`
 
   .permission { padding: 0.9rem 1.2rem; border: 1px solid var(--outline); border-radius: 0.7rem; }
   .permission-statement { margin: 0.2rem 0 0.5rem; }
-  .permission-field { display: flex; padding: 0.15rem 0; }
-  .permission-field > :first-child { flex: none; width: 8rem; }
-  .permission-field .blank { width: 20rem; height: 1.7rem; }
-  .signatures { display: flex; gap: 2rem; margin-top: 3rem; }
+  .permission-fields { display: grid; grid-template-columns: auto 1fr auto 1fr; align-items: baseline; gap: 0.3rem 1.2rem; }
+  .permission-field { display: contents; }
+  .permission-field .blank { width: auto; height: 1.8rem; }
+  .signatures { display: flex; gap: 2rem; margin-top: 2.8rem; }
   .signatures p { flex: 1; padding-top: 0.2rem; border-top: 1px solid var(--text); }
   .signatures p:first-child { flex: 2.5; }
 `;

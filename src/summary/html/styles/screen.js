@@ -18,6 +18,8 @@ export const SCREEN_STYLES = markup`
     h1 { font-size: 1.7rem; }
     section { margin-top: 1.5rem; }
     header, .emergency { flex-direction: column; align-items: stretch; }
+    .trip-line span { display: block; }
+    .trip-line span + span::before { content: none; }
     .metadata { text-align: left; }
     .emergency-contacts { flex-direction: column; }
 
@@ -26,6 +28,8 @@ export const SCREEN_STYLES = markup`
     .entry .entry-aside { width: 100%; margin-top: 0.2rem; }
     .avatar { width: 3.8rem; height: 3.8rem; }
     .notice { padding: 0.5rem 0.8rem; }
+    .permission-fields { grid-template-columns: 1fr; }
+    .permission-field { display: grid; }
 
     .card { margin-top: 0.9rem; padding-left: 0; overflow: hidden; }
     .card .section-heading {
