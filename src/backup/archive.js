@@ -63,9 +63,10 @@ const verifyCrc = ({ path, crc }, bytes) => assertChecksum(path, computeCrc(byte
 /** Reads the manifest. Paths serve only as keys: none ever reaches the file system. */
 export const openArchive = (zipBytes, crypto) => {
   const entries = mapEntriesByPath(listZipEntries(zipBytes));
+  const extractEntry = (entry) => extractZipEntries(zipBytes, [entry])[entry.name];
 
   const manifestEntry = entries.get(MANIFEST_NAME);
-  const manifestBytes = extractZipEntries(zipBytes, [manifestEntry])[manifestEntry.name];
+  const manifestBytes = extractEntry(manifestEntry);
   verifyCrc(manifestEntry, manifestBytes);
   const manifest = parseManifest(manifestBytes);
 
@@ -80,18 +81,28 @@ export const openArchive = (zipBytes, crypto) => {
     assertChecksum(path, await crypto.computeSha256(bytes), manifest.checksums[path]);
   const verifyEntry = manifest.checksums ? verifySha256 : verifyCrc;
 
-  /** Returns a Map from each of paths to its verified bytes. */
-  const readEntries = async (paths, reportProgress) => {
-    const contents = new Map();
-    await mapWithProgress(splitIntoBatches(paths.map(getEntry)), reportProgress, async (batch) => {
+  /** Awaits handleEntry(path, bytes) for each verified entry, holding one batch in memory. */
+  const forEachEntry = (paths, reportProgress, handleEntry) =>
+    mapWithProgress(splitIntoBatches(paths.map(getEntry)), reportProgress, async (batch) => {
       const bytesByName = extractZipEntries(zipBytes, batch);
       for (const entry of batch) {
         await verifyEntry(entry, bytesByName[entry.name]);
-        contents.set(entry.path, bytesByName[entry.name]);
+        await handleEntry(entry.path, bytesByName[entry.name]);
       }
     });
-    return contents;
+
+  const readEntry = async (path) => {
+    const entry = getEntry(path);
+    const bytes = extractEntry(entry);
+    await verifyEntry(entry, bytes);
+    return bytes;
   };
 
-  return { manifest, readEntries, hasEntry: (path) => entries.has(path) };
+  return {
+    manifest,
+    readEntry,
+    forEachEntry,
+    verifyEntries: (paths, reportProgress) => forEachEntry(paths, reportProgress, () => {}),
+    hasEntry: (path) => entries.has(path),
+  };
 };

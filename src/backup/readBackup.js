@@ -5,22 +5,16 @@ import { parseRecords } from './parseRecords';
 import { listDistinctPhotoPaths, listPets } from './photoReferences';
 import { scaleProgress } from './progress';
 
-const readData = async (archive, reportProgress) =>
-  parseData((await archive.readEntries([DATA_NAME], reportProgress)).get(DATA_NAME));
-
 const readRecords = async (archive, reportProgress) => {
-  const data = await readData(archive, scaleProgress(reportProgress, 0, 0.1));
-  const records = await parseRecords(data, scaleProgress(reportProgress, 0.1, 1));
+  const data = parseData(await archive.readEntry(DATA_NAME));
+  const records = await parseRecords(data, reportProgress);
   return { ...records, settings: data.settings, packetCount: data.packets.length };
 };
 
-const readPhotos = (archive, records, reportProgress) => {
+/** A backup with checksums was written with all its photos, so there a missing one is corruption. */
+const listRequiredPhotoPaths = (archive, records) => {
   const photoPaths = listDistinctPhotoPaths(listPets(records));
-  // A backup with checksums was written with all its photos, so there a missing one is corruption.
-  const requiredPaths = archive.manifest.checksums
-    ? photoPaths
-    : photoPaths.filter(archive.hasEntry);
-  return archive.readEntries(requiredPaths, reportProgress);
+  return archive.manifest.checksums ? photoPaths : photoPaths.filter(archive.hasEntry);
 };
 
 /** Verifies and validates a whole backup in memory. It does not touch the store. */
@@ -28,7 +22,15 @@ export const readBackup = async (file, { crypto, reportProgress }) => {
   assertByteCount(file.size);
   const archive = openArchive(await file.readBytes(), crypto);
   const records = await readRecords(archive, scaleProgress(reportProgress, 0, 0.8));
-  const photos = await readPhotos(archive, records, scaleProgress(reportProgress, 0.8, 1));
-  const { createdAt, omittedNames = [] } = archive.manifest;
-  return { ...records, photos, createdAt, omittedNames };
+  const photoPaths = listRequiredPhotoPaths(archive, records);
+  await archive.verifyEntries(photoPaths, scaleProgress(reportProgress, 0.8, 1));
+
+  return {
+    ...records,
+    createdAt: archive.manifest.createdAt,
+    omittedNames: archive.manifest.omittedNames ?? [],
+    // Extracts the photos again: keeping them beside the archive would double the peak memory.
+    forEachPhoto: (reportPhotoProgress, handlePhoto) =>
+      archive.forEachEntry(photoPaths, reportPhotoProgress, handlePhoto),
+  };
 };

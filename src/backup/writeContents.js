@@ -4,16 +4,13 @@ import { mapWithProgress, scaleProgress } from './progress';
 /** Writes valid records and their photos. Each photoPath becomes the path that the store assigns. */
 export const writeContents = async (
   transaction,
-  { packets, templates, photos },
+  { packets, templates, forEachPhoto },
   reportProgress,
 ) => {
-  const storedPaths = new Map(
-    await mapWithProgress(
-      [...photos],
-      scaleProgress(reportProgress, 0, 0.2),
-      async ([photoPath, bytes]) => [photoPath, await transaction.putPhoto(bytes)],
-    ),
-  );
+  const storedPaths = new Map();
+  await forEachPhoto(scaleProgress(reportProgress, 0, 0.2), async (photoPath, bytes) => {
+    storedPaths.set(photoPath, await transaction.putPhoto(bytes));
+  });
   const linkPhotos = (source) => mapPhotoPaths(source, (photoPath) => storedPaths.get(photoPath));
 
   await mapWithProgress(packets, scaleProgress(reportProgress, 0.2, 0.9), (packet) =>
@@ -25,6 +22,6 @@ export const writeContents = async (
 
   return {
     templateCount: templates.length,
-    missingPhotoPetNames: listMissingPhotoPetNames(listPets({ packets, templates }), photos),
+    missingPhotoPetNames: listMissingPhotoPetNames(listPets({ packets, templates }), storedPaths),
   };
 };

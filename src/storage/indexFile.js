@@ -30,13 +30,27 @@ export const readIndex = async (context) => {
   };
 };
 
-export const writePendingIndex = (context, index) =>
-  writeJsonFile(context, PENDING_INDEX_NAME, {
-    version: STORE_VERSION,
-    retainedStoreNumbers: index.retainedStoreNumbers,
-    packets: [...index.packets.values()],
-    templates: [...index.templates.values()],
-  });
+// Rows are immutable and a save changes one, so the JSON of the others is reused.
+const jsonByRow = new WeakMap();
+
+const stringifyRow = (row) => {
+  if (!jsonByRow.has(row)) {
+    jsonByRow.set(row, JSON.stringify(row));
+  }
+  return jsonByRow.get(row);
+};
+
+const stringifyRows = (rowsById) => `[${[...rowsById.values()].map(stringifyRow).join(',')}]`;
+
+export const writePendingIndex = (context, { retainedStoreNumbers, packets, templates }) => {
+  const members = [
+    `"version":${STORE_VERSION}`,
+    `"retainedStoreNumbers":${JSON.stringify(retainedStoreNumbers)}`,
+    `"packets":${stringifyRows(packets)}`,
+    `"templates":${stringifyRows(templates)}`,
+  ];
+  return writeJsonFile(context, PENDING_INDEX_NAME, `{${members.join(',')}}`);
+};
 
 export const commitPendingIndex = async (directory, generation) => {
   const indexName = getIndexName(generation);

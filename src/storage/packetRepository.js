@@ -1,4 +1,5 @@
 import { duplicatePacket } from '../domain/duplication';
+import { upsertItems } from '../domain/items';
 import { activatePacket, applyDerivedStatus, isActive } from '../domain/status';
 import { createPacketFromSnapshot, EMPTY_SNAPSHOT } from '../domain/templates';
 import { assertCanActivatePackets, assertCanUseFeature } from '../domain/tier';
@@ -27,11 +28,6 @@ const savePackets = async (transaction, packets) => {
   }
   return savedPackets;
 };
-
-const upsertPet = (pets, pet) =>
-  pets.some(({ id }) => id === pet.id)
-    ? pets.map((other) => (other.id === pet.id ? pet : other))
-    : [...pets, pet];
 
 /** Each call is one transaction, so concurrent calls cannot lose an edit or exceed the limit. */
 export const createPacketRepository = ({ store, crypto, clock }) => {
@@ -68,8 +64,8 @@ export const createPacketRepository = ({ store, crypto, clock }) => {
     store.runTransaction(async (transaction) => {
       const packet = await transaction.readRecord('packets', id);
       const photoPath = photoBytes ? await transaction.putPhoto(photoBytes) : pet.photoPath;
-      const pets = upsertPet(packet.pets, { ...pet, photoPath });
-      return savePacket(transaction, { ...packet, pets, updatedAt: getTimestamp() });
+      const nextPacket = upsertItems(packet, 'pets', [{ ...pet, photoPath }]);
+      return savePacket(transaction, { ...nextPacket, updatedAt: getTimestamp() });
     });
 
   // Exporting and archiving leave updatedAt, which tells whether the sitter's copy is outdated.

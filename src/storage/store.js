@@ -33,6 +33,8 @@ export const createStore = ({ fileSystem, crypto }) => {
       status,
       packetRows: [...index.packets.values()],
       templateRows: [...index.templates.values()],
+      // A restore changes this, and with it the result of getPhotoUri.
+      directoryPath: directory?.path,
     });
   };
 

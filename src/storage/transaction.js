@@ -47,7 +47,7 @@ const createWriter = (context, nextIndex, touchedPaths) => {
     const filePath = getRecordPath(collection, fileId, nextIndex.generation);
     touchRowFiles(previousRow);
     touchedPaths.push(filePath);
-    await writeJsonFile(context, filePath, record);
+    await writeJsonFile(context, filePath, JSON.stringify(record));
     nextIndex[collection].set(record.id, { ...row, filePath });
   };
 
