@@ -1,6 +1,13 @@
 // An archive is a zip file whose manifest identifies it and verifies its other entries.
 import { BackupError } from './backupError';
-import { BACKUP_FORMAT, BACKUP_VERSION, MANIFEST_NAME, parseManifest } from './format';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  DATA_NAME,
+  MANIFEST_NAME,
+  parseManifest,
+  PHOTOS_PREFIX,
+} from './format';
 import { mapWithProgress, scaleProgress } from './progress';
 import { computeCrc } from './zipCrc';
 import { extractZipEntries, listZipEntries, splitIntoBatches } from './zipReader';
@@ -38,18 +45,15 @@ const findRootPrefix = (paths) => {
   return manifestPaths[0].slice(0, -MANIFEST_NAME.length);
 };
 
-/** Returns a Map from each path, relative to the manifest, to its zip entry. */
-const mapEntriesByPath = (zipEntries) => {
+/** Lists the entries in the manifest's directory, each with its path relative to that directory. */
+const listRootEntries = (zipEntries) => {
   const entries = zipEntries
     .map((entry) => ({ ...entry, path: entry.name.replaceAll('\\', '/') }))
     .filter(({ path }) => !path.split('/').includes('__MACOSX'));
   const rootPrefix = findRootPrefix(entries.map(({ path }) => path));
-  return new Map(
-    entries
-      .filter(({ path }) => path.startsWith(rootPrefix))
-      .map((entry) => ({ ...entry, path: entry.path.slice(rootPrefix.length) }))
-      .map((entry) => [entry.path, entry]),
-  );
+  return entries
+    .filter(({ path }) => path.startsWith(rootPrefix))
+    .map((entry) => ({ ...entry, path: entry.path.slice(rootPrefix.length) }));
 };
 
 const assertChecksum = (path, actual, expected) => {
@@ -58,51 +62,46 @@ const assertChecksum = (path, actual, expected) => {
   }
 };
 
-const verifyCrc = ({ path, crc }, bytes) => assertChecksum(path, computeCrc(bytes), crc);
+const readManifest = (zipBytes, entry) => {
+  const bytes = extractZipEntries(zipBytes, [entry])[entry.name];
+  assertChecksum(entry.path, computeCrc(bytes), entry.crc);
+  return parseManifest(bytes);
+};
 
-/** Reads the manifest. Paths serve only as keys: none ever reaches the file system. */
-export const openArchive = (zipBytes, crypto) => {
-  const entries = mapEntriesByPath(listZipEntries(zipBytes));
-  const extractEntry = (entry) => extractZipEntries(zipBytes, [entry])[entry.name];
+const isContentEntry = ({ path }) => path === DATA_NAME || path.startsWith(PHOTOS_PREFIX);
 
-  const manifestEntry = entries.get(MANIFEST_NAME);
-  const manifestBytes = extractEntry(manifestEntry);
-  verifyCrc(manifestEntry, manifestBytes);
-  const manifest = parseManifest(manifestBytes);
+/** Returns a Map from each entry's path to { bytes, crc }. */
+const extractContents = async (zipBytes, entries, reportProgress) => {
+  const batches = await mapWithProgress(splitIntoBatches(entries), reportProgress, (batch) => {
+    const bytesByName = extractZipEntries(zipBytes, batch);
+    return batch.map(({ path, name, crc }) => [path, { bytes: bytesByName[name], crc }]);
+  });
+  return new Map(batches.flat());
+};
 
-  const getEntry = (path) => {
-    if (!entries.has(path)) {
+const createArchiveReader = (manifest, contents, crypto) => ({
+  manifest,
+  hasEntry: (path) => contents.has(path),
+  /** Returns the entry's verified bytes. path is only a key: it never reaches the file system. */
+  readEntry: async (path) => {
+    if (!contents.has(path)) {
       throw new BackupError('corrupt', `Entry ${path} is missing`);
     }
-    return entries.get(path);
-  };
-
-  const verifySha256 = async ({ path }, bytes) =>
-    assertChecksum(path, await crypto.computeSha256(bytes), manifest.checksums[path]);
-  const verifyEntry = manifest.checksums ? verifySha256 : verifyCrc;
-
-  /** Awaits handleEntry(path, bytes) for each verified entry, holding one batch in memory. */
-  const forEachEntry = (paths, reportProgress, handleEntry) =>
-    mapWithProgress(splitIntoBatches(paths.map(getEntry)), reportProgress, async (batch) => {
-      const bytesByName = extractZipEntries(zipBytes, batch);
-      for (const entry of batch) {
-        await verifyEntry(entry, bytesByName[entry.name]);
-        await handleEntry(entry.path, bytesByName[entry.name]);
-      }
-    });
-
-  const readEntry = async (path) => {
-    const entry = getEntry(path);
-    const bytes = extractEntry(entry);
-    await verifyEntry(entry, bytes);
+    const { bytes, crc } = contents.get(path);
+    if (manifest.checksums) {
+      assertChecksum(path, await crypto.computeSha256(bytes), manifest.checksums[path]);
+    } else {
+      assertChecksum(path, computeCrc(bytes), crc);
+    }
     return bytes;
-  };
+  },
+});
 
-  return {
-    manifest,
-    readEntry,
-    forEachEntry,
-    verifyEntries: (paths, reportProgress) => forEachEntry(paths, reportProgress, () => {}),
-    hasEntry: (path) => entries.has(path),
-  };
+/** The result does not refer to zipBytes, so their memory is free before the data is parsed. */
+export const openArchive = async (zipBytes, { crypto, reportProgress }) => {
+  const entries = listRootEntries(listZipEntries(zipBytes));
+  const manifestEntry = entries.find(({ path }) => path === MANIFEST_NAME);
+  const manifest = readManifest(zipBytes, manifestEntry);
+  const contents = await extractContents(zipBytes, entries.filter(isContentEntry), reportProgress);
+  return createArchiveReader(manifest, contents, crypto);
 };

@@ -1,20 +1,10 @@
 import { writeArchive } from './archive';
 import { createDataEncoder } from './dataEncoder';
 import { DATA_NAME } from './format';
-import { listDistinctPhotoPaths, listMissingPhotoPetNames, mapPhotoPaths } from './photoReferences';
+import { collectPhotos, listMissingPhotoPetNames, mapPhotoPaths } from './photoReferences';
 import { mapWithProgress, scaleProgress } from './progress';
 import { toCalendarDate } from '../utils/calendar';
 import { settingsSchema } from '../validation/settings';
-
-/** Adds the readable photos of pets to the Map photos. */
-const collectPhotos = async (photos, pets, reader) => {
-  for (const photoPath of listDistinctPhotoPaths(pets)) {
-    const bytes = photos.get(photoPath) ?? (await reader.readPhoto(photoPath));
-    if (bytes) {
-      photos.set(photoPath, bytes);
-    }
-  }
-};
 
 /** Reads the store into archive entries. What is unreadable is left out and named. */
 const readContents = async (reader, settings, reportProgress) => {

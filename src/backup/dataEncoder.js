@@ -3,13 +3,6 @@ import { SECTION_KEYS } from '../validation/items';
 
 const ARRAY_NAMES = ['packets', ...SECTION_KEYS, 'templates'];
 
-// One character beyond ASCII can double the memory of the decoded file, so each is escaped.
-const escapeNonAscii = (json) =>
-  json.replace(
-    /[\u0080-\uffff]/g,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-
 /**
  * Builds data.json one packet at a time. One JSON.stringify over a large store would hold every
  * record in memory and block the screen.
@@ -20,7 +13,7 @@ export const createDataEncoder = () => {
   const appendRecords = (arrayName, records) => {
     const chunks = chunksByArray[arrayName];
     if (records.length > 0) {
-      const elementsJson = escapeNonAscii(JSON.stringify(records)).slice(1, -1);
+      const elementsJson = JSON.stringify(records).slice(1, -1);
       chunks.push(encodeText(chunks.length > 0 ? `,${elementsJson}` : elementsJson));
     }
   };

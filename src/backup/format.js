@@ -8,6 +8,7 @@ import { settingsSchema } from '../validation/settings';
 
 export const MANIFEST_NAME = 'manifest.json';
 export const DATA_NAME = 'data.json';
+export const PHOTOS_PREFIX = 'photos/';
 export const BACKUP_FORMAT = 'handoff-backup';
 export const BACKUP_VERSION = 1;
 

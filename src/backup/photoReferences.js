@@ -19,3 +19,13 @@ export const mapPhotoPaths = (source, getPhotoPath) => ({
   ...source,
   pets: source.pets.map((pet) => ({ ...pet, photoPath: getPhotoPath(pet.photoPath) })),
 });
+
+/** Adds the readable photos of pets to the Map photos. */
+export const collectPhotos = async (photos, pets, reader) => {
+  for (const photoPath of listPhotoPaths(pets)) {
+    const bytes = photos.get(photoPath) ?? (await reader.readPhoto(photoPath));
+    if (bytes) {
+      photos.set(photoPath, bytes);
+    }
+  }
+};

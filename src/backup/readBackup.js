@@ -3,7 +3,7 @@ import { assertByteCount } from './archiveLimits';
 import { DATA_NAME, parseData } from './format';
 import { parseRecords } from './parseRecords';
 import { listDistinctPhotoPaths, listPets } from './photoReferences';
-import { scaleProgress } from './progress';
+import { mapWithProgress, scaleProgress } from './progress';
 
 const readRecords = async (archive, reportProgress) => {
   const data = parseData(await archive.readEntry(DATA_NAME));
@@ -11,26 +11,25 @@ const readRecords = async (archive, reportProgress) => {
   return { ...records, settings: data.settings, packetCount: data.packets.length };
 };
 
-/** A backup with checksums was written with all its photos, so there a missing one is corruption. */
-const listRequiredPhotoPaths = (archive, records) => {
+const readPhotos = async (archive, records, reportProgress) => {
   const photoPaths = listDistinctPhotoPaths(listPets(records));
-  return archive.manifest.checksums ? photoPaths : photoPaths.filter(archive.hasEntry);
+  // A backup with checksums was written with all its photos, so there a missing one is corruption.
+  const requiredPaths = archive.manifest.checksums
+    ? photoPaths
+    : photoPaths.filter(archive.hasEntry);
+  const readPhoto = async (photoPath) => [photoPath, await archive.readEntry(photoPath)];
+  return new Map(await mapWithProgress(requiredPaths, reportProgress, readPhoto));
 };
 
 /** Verifies and validates a whole backup in memory. It does not touch the store. */
 export const readBackup = async (file, { crypto, reportProgress }) => {
   assertByteCount(file.size);
-  const archive = openArchive(await file.readBytes(), crypto);
-  const records = await readRecords(archive, scaleProgress(reportProgress, 0, 0.8));
-  const photoPaths = listRequiredPhotoPaths(archive, records);
-  await archive.verifyEntries(photoPaths, scaleProgress(reportProgress, 0.8, 1));
-
-  return {
-    ...records,
-    createdAt: archive.manifest.createdAt,
-    omittedNames: archive.manifest.omittedNames ?? [],
-    // Extracts the photos again: keeping them beside the archive would double the peak memory.
-    forEachPhoto: (reportPhotoProgress, handlePhoto) =>
-      archive.forEachEntry(photoPaths, reportPhotoProgress, handlePhoto),
-  };
+  const archive = await openArchive(await file.readBytes(), {
+    crypto,
+    reportProgress: scaleProgress(reportProgress, 0, 0.2),
+  });
+  const records = await readRecords(archive, scaleProgress(reportProgress, 0.2, 0.9));
+  const photos = await readPhotos(archive, records, scaleProgress(reportProgress, 0.9, 1));
+  const { createdAt, omittedNames = [] } = archive.manifest;
+  return { ...records, photos, createdAt, omittedNames };
 };

@@ -1,5 +1,5 @@
 import { importContents } from './importContents';
-import { listDistinctPhotoPaths, listPets } from './photoReferences';
+import { collectPhotos, listPets } from './photoReferences';
 import { mapWithProgress, scaleProgress } from './progress';
 import { describeRecord, REASONS } from './skippedRecords';
 
@@ -32,41 +32,25 @@ const salvageCollection = async (reader, collection, reportProgress) => {
   };
 };
 
-/** Returns what can be read, in the form that readBackup gives a backup. */
-const readContents = async (reader, reportProgress) => {
-  const packets = await salvageCollection(reader, 'packets', scaleProgress(reportProgress, 0, 0.9));
-  const templates = await salvageCollection(
-    reader,
-    'templates',
-    scaleProgress(reportProgress, 0.9, 1),
-  );
-  const records = {
-    // Only the index proves that a revision is the current one, so the owner confirms each packet.
-    packets: packets.records.map((packet) => ({ ...packet, isManualDraft: true })),
-    templates: templates.records,
-  };
-  const photoPaths = listDistinctPhotoPaths(listPets(records));
-
-  return {
-    ...records,
-    skippedRecords: [...packets.skippedRecords, ...templates.skippedRecords],
-    forEachPhoto: (reportPhotoProgress, handlePhoto) =>
-      mapWithProgress(photoPaths, reportPhotoProgress, async (photoPath) => {
-        const bytes = await reader.readPhoto(photoPath);
-        if (bytes) {
-          await handlePhoto(photoPath, bytes);
-        }
-      }),
-  };
-};
-
 /** Imports the readable files of a store without a readable index into a new store. */
 export const salvageStore = ({ store, tier, crypto, reportProgress }) =>
   store.salvageContents(async (transaction, reader) => {
-    const contents = await readContents(reader, scaleProgress(reportProgress, 0, 0.3));
+    const scaleStep = (start, end) => scaleProgress(reportProgress, start, end);
+    const packets = await salvageCollection(reader, 'packets', scaleStep(0, 0.25));
+    const templates = await salvageCollection(reader, 'templates', scaleStep(0.25, 0.3));
+    const contents = {
+      // Only the index proves that a revision is the current one, so the owner confirms each packet.
+      packets: packets.records.map((packet) => ({ ...packet, isManualDraft: true })),
+      templates: templates.records,
+      skippedRecords: [...packets.skippedRecords, ...templates.skippedRecords],
+      photos: new Map(),
+    };
+    await mapWithProgress(listPets(contents), scaleStep(0.3, 0.4), (pet) =>
+      collectPhotos(contents.photos, [pet], reader),
+    );
     return importContents(transaction, contents, {
       tier,
       crypto,
-      reportProgress: scaleProgress(reportProgress, 0.3, 1),
+      reportProgress: scaleStep(0.4, 1),
     });
   });

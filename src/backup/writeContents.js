@@ -4,13 +4,16 @@ import { mapWithProgress, scaleProgress } from './progress';
 /** Writes valid records and their photos. Each photoPath becomes the path that the store assigns. */
 export const writeContents = async (
   transaction,
-  { packets, templates, forEachPhoto },
+  { packets, templates, photos },
   reportProgress,
 ) => {
-  const storedPaths = new Map();
-  await forEachPhoto(scaleProgress(reportProgress, 0, 0.2), async (photoPath, bytes) => {
-    storedPaths.set(photoPath, await transaction.putPhoto(bytes));
-  });
+  const storedPaths = new Map(
+    await mapWithProgress(
+      [...photos],
+      scaleProgress(reportProgress, 0, 0.2),
+      async ([photoPath, bytes]) => [photoPath, await transaction.putPhoto(bytes)],
+    ),
+  );
   const linkPhotos = (source) => mapPhotoPaths(source, (photoPath) => storedPaths.get(photoPath));
 
   await mapWithProgress(packets, scaleProgress(reportProgress, 0.2, 0.9), (packet) =>
@@ -22,6 +25,6 @@ export const writeContents = async (
 
   return {
     templateCount: templates.length,
-    missingPhotoPetNames: listMissingPhotoPetNames(listPets({ packets, templates }), storedPaths),
+    missingPhotoPetNames: listMissingPhotoPetNames(listPets({ packets, templates }), photos),
   };
 };
