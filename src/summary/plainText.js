@@ -46,7 +46,7 @@ const renderEmergencyContacts = (contacts) =>
 const renderRow = (row) =>
   renderListItem('☐', [
     joinDetails([row.timeText, addLabel(row.label, renderItemName(row)), row.reminder]),
-    row.isDose && 'Given at ____ by ____',
+    row.isMedication && 'Given at ____ by ____',
   ]);
 
 const renderGroup = ({ heading, note, rows }) =>

@@ -25,7 +25,7 @@ export const describeOmittedNotes = (count) => {
 export const buildVisitEntries = ({ packet, formatter }) =>
   groupIdenticalVisits(packet.visitWindows).map(({ visits }) => ({
     label: formatCount(visits.length, 'visit'),
-    headline: describeVisitTimes(visits[0], formatter),
+    headline: [describeVisitTimes(visits[0], formatter)],
     paragraphs: removeEmptyParagraphs([
       { text: describeVisitDates(packet, visits, formatter) },
       { label: 'To do', text: visits[0].tasks },
