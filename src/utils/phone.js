@@ -1,6 +1,7 @@
 const ARABIC_INDIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const NUMBER_WITH_SEPARATORS = /\+? ?\d[\d\s().\-/\u2010-\u2015\u2212\u30fc]*/g;
 const TRUNK_PREFIX_AFTER_COUNTRY_CODE = /^((?:\+|00) ?\d{1,3}\)?[\s.-]*)\(0\)/;
+const TRAILING_BRACKET = /\([^()]*\)?\D*$/;
 const MIN_FULL_NUMBER_DIGITS = 7;
 
 // Both Arabic-Indic digit blocks start at a multiple of 16.
@@ -15,6 +16,12 @@ const splitAlternatives = (text) => {
   return parts.every(isFullNumber) ? parts : [text];
 };
 
+/** Removes a bracket that follows a full number, such as the opening hours '(9-5)'. */
+const removeBracketedRemark = (text) => {
+  const number = text.replace(TRAILING_BRACKET, '');
+  return isFullNumber(number) ? number : text;
+};
+
 /**
  * Returns the tel: URL of the first number in phone, or null if phone has no digits. An extension,
  * a remark or a second number is left out, since its digits would dial someone else.
@@ -27,7 +34,7 @@ export const buildTelUrl = (phone) => {
   if (!number) {
     return null;
   }
-  const dialString = number
+  const dialString = removeBracketedRemark(number)
     .trim()
     .replace(TRUNK_PREFIX_AFTER_COUNTRY_CODE, '$1')
     .replace(/[^+\d]/g, '');

@@ -8,7 +8,9 @@ import {
   buildRoutine,
   buildVisitWindow,
 } from './builders';
+import { listPacketWarnings } from '../../src/domain/warnings';
 import { buildSummary, renderSummaryHtml, renderSummaryText } from '../../src/summary';
+import { listDates } from '../../src/utils/calendar';
 import { createFormatter } from '../../src/utils/formatter';
 import { CONTACT_ROLES, SPECIES } from '../../src/validation/items';
 import { packetSchema } from '../../src/validation/packet';
@@ -17,6 +19,21 @@ export const usFormatter = createFormatter({ languageTag: 'en-US' });
 
 /** The builders' weekend packet, with the pet that their items refer to. */
 export const buildPetPacket = (overrides) => buildPacket({ pets: [buildPet()], ...overrides });
+
+/** Lists the warnings of a packet that has none without overrides. */
+export const listWarnings = (overrides) => {
+  const contacts = [buildContact(), buildContact({ id: 'contact-2', role: 'vet' })];
+  return listPacketWarnings(buildPetPacket({ contacts, ...overrides }), usFormatter);
+};
+
+export const listWarningMessages = (overrides) =>
+  listWarnings(overrides).map(({ message }) => message);
+
+export const buildDailyVisits = (startDate, endDate, overrides) =>
+  listDates(startDate, endDate).map((date) => {
+    const visit = buildVisitWindow({ date, ...overrides });
+    return { ...visit, id: `${date}T${visit.start}` };
+  });
 
 const summarizePacket = (packet, options) =>
   buildSummary(packet, { formatter: usFormatter, preparedAt: '2027-02-01T18:40', ...options });
@@ -88,3 +105,17 @@ export const buildFilledPacket = (petCount, createText) => {
     }),
   );
 };
+
+/** Every text field of a packet, as 'section.field'. */
+export const listTextFields = () => {
+  const fieldPaths = [];
+  buildFilledPacket(1, (fieldPath) => {
+    fieldPaths.push(fieldPath);
+    return fieldPath;
+  });
+  return fieldPaths;
+};
+
+/** Eight pets, with every text field filled to its limit by repeating filler. */
+export const buildLongestPacket = (filler) =>
+  buildFilledPacket(8, (fieldPath, maxLength) => ''.padEnd(maxLength, filler));
