@@ -1,10 +1,16 @@
 const { expo: appConfig } = require('../app.json');
 
-// Paths in app.json are relative to the repository root, which is this project root's parent.
-const rebasePath = (key, value) =>
-  typeof value === 'string' ? value.replace(/^\.\//, '../') : value;
+// Native projects are generated from the repository root, so this project root takes only the
+// settings that apply at run time.
+const { name, slug, version, platforms, orientation, userInterfaceStyle, primaryColor } = appConfig;
 
 module.exports = {
-  ...JSON.parse(JSON.stringify(appConfig), rebasePath),
-  platforms: [...appConfig.platforms, 'web'],
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  primaryColor,
+  platforms: [...platforms, 'web'],
+  web: { favicon: require.resolve('../assets/icon.png') },
 };
