@@ -14,6 +14,8 @@ import { extractZipEntries, listZipEntries, splitIntoBatches } from './zipReader
 import { writeZip } from './zipWriter';
 import { encodeText } from '../storage/bytes';
 
+const BYTE_ORDER_MARK = encodeText('\ufeff');
+
 /** Returns the archive's bytes. entries is a Map from path to bytes. */
 export const writeArchive = async (entries, manifestFields, { crypto, reportProgress }) => {
   const checksums = await mapWithProgress(
@@ -62,6 +64,15 @@ const assertChecksum = (path, actual, expected) => {
   }
 };
 
+const verifySha256 = async ({ path, bytes }, expected, crypto) => {
+  let actual = await crypto.computeSha256(bytes);
+  // An editor may have added a byte order mark after the checksum was computed.
+  if (actual !== expected && BYTE_ORDER_MARK.every((byte, index) => bytes[index] === byte)) {
+    actual = await crypto.computeSha256(bytes.slice(BYTE_ORDER_MARK.length));
+  }
+  assertChecksum(path, actual, expected);
+};
+
 const readManifest = (zipBytes, entry) => {
   const bytes = extractZipEntries(zipBytes, [entry])[entry.name];
   assertChecksum(entry.path, computeCrc(bytes), entry.crc);
@@ -89,7 +100,7 @@ const createArchiveReader = (manifest, contents, crypto) => ({
     }
     const { bytes, crc } = contents.get(path);
     if (manifest.checksums) {
-      assertChecksum(path, await crypto.computeSha256(bytes), manifest.checksums[path]);
+      await verifySha256({ path, bytes }, manifest.checksums[path], crypto);
     } else {
       assertChecksum(path, computeCrc(bytes), crc);
     }

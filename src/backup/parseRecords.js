@@ -1,39 +1,10 @@
 // Validates the flat arrays of data.json and joins them into packets.
-import { mapWithProgress } from './progress';
-import { describeIssue, describeRecord, REASONS } from './skippedRecords';
+import { mapWithProgress, scaleProgress } from './progress';
+import { createRecordValidator } from './recordValidator';
+import { describeRecord, REASONS } from './skippedRecords';
 import { applyDerivedStatus, deriveStatus } from '../domain/status';
-import { EMPTY_SNAPSHOT } from '../domain/templates';
 import { groupByKey } from '../utils/collections';
-import { SECTION_KEYS, SECTION_SCHEMAS } from '../validation/items';
-import { packetFieldsSchema, templateSchema } from '../validation/packet';
-
-const SCHEMAS = { ...SECTION_SCHEMAS, packets: packetFieldsSchema, templates: templateSchema };
-
-const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
-
-/** A missing array is empty in a snapshot, as it is in data.json. */
-const fillSnapshotArrays = (template) => {
-  if (!isObject(template?.snapshot)) {
-    return template;
-  }
-  const arrays = Object.keys(EMPTY_SNAPSHOT).map((key) => [key, template.snapshot[key] ?? []]);
-  return { ...template, snapshot: { ...template.snapshot, ...Object.fromEntries(arrays) } };
-};
-
-/** Returns { input, record } for each valid input and { input, reason } for each other. */
-const validateRecords = (collection, inputs) => {
-  const inputsById = groupByKey(inputs, (input) => input?.id);
-  return inputs.map((input) => {
-    const { data: record, error } = SCHEMAS[collection].safeParse(input);
-    if (error) {
-      return { input, reason: describeIssue(error.issues[0]) };
-    }
-    // Keeping either of two pets with one id could give it the other's medication.
-    return inputsById.get(record.id).length > 1
-      ? { input, reason: REASONS.duplicateId }
-      : { input, record };
-  });
-};
+import { SECTION_KEYS } from '../validation/items';
 
 const listValidRecords = (results) => results.map(({ record }) => record).filter(Boolean);
 
@@ -55,8 +26,10 @@ const checkPetReference = (result, petResults) => {
 };
 
 const joinPacket = (fields, itemGroups) => {
-  const validateSection = (sectionKey) =>
-    validateRecords(sectionKey, itemGroups[sectionKey].get(fields.id) ?? []);
+  const validateSection = (sectionKey) => {
+    const inputs = itemGroups[sectionKey].get(fields.id) ?? [];
+    return inputs.map(createRecordValidator(sectionKey, inputs));
+  };
   const petResults = validateSection('pets');
 
   const packet = { ...fields };
@@ -95,14 +68,22 @@ export const parseRecords = async (data, reportProgress) => {
   const itemGroups = Object.fromEntries(
     SECTION_KEYS.map((key) => [key, groupByKey(data[key], (input) => input?.packetId)]),
   );
-  const packetResults = validateRecords('packets', data.packets);
+  const packetResults = await mapWithProgress(
+    data.packets,
+    scaleProgress(reportProgress, 0, 0.15),
+    createRecordValidator('packets', data.packets),
+  );
   const joinResults = await mapWithProgress(
     listValidRecords(packetResults),
-    reportProgress,
+    scaleProgress(reportProgress, 0.15, 0.95),
     (fields) => joinPacket(fields, itemGroups),
   );
   // A template has no draft status to show that it lost an item, so it is valid only as a whole.
-  const templateResults = validateRecords('templates', data.templates.map(fillSnapshotArrays));
+  const templateResults = await mapWithProgress(
+    data.templates,
+    scaleProgress(reportProgress, 0.95, 1),
+    createRecordValidator('templates', data.templates),
+  );
 
   return {
     packets: joinResults.map(({ packet }) => packet),

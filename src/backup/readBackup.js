@@ -1,6 +1,6 @@
 import { openArchive } from './archive';
 import { assertByteCount } from './archiveLimits';
-import { DATA_NAME, parseData } from './format';
+import { DATA_NAME, parseData, PHOTOS_PREFIX } from './format';
 import { parseRecords } from './parseRecords';
 import { listDistinctPhotoPaths, listPets } from './photoReferences';
 import { mapWithProgress, scaleProgress } from './progress';
@@ -12,7 +12,9 @@ const readRecords = async (archive, reportProgress) => {
 };
 
 const readPhotos = async (archive, records, reportProgress) => {
-  const photoPaths = listDistinctPhotoPaths(listPets(records));
+  const photoPaths = listDistinctPhotoPaths(listPets(records)).filter((photoPath) =>
+    photoPath.startsWith(PHOTOS_PREFIX),
+  );
   // A backup with checksums was written with all its photos, so there a missing one is corruption.
   const requiredPaths = archive.manifest.checksums
     ? photoPaths

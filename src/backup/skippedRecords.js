@@ -41,7 +41,7 @@ const FIELD_LABELS = {
 
 export const REASONS = {
   malformed: 'It isn’t in a form that Petbrief can read.',
-  duplicateId: 'Another record has the same id, so they can’t be told apart.',
+  duplicateId: 'Two records have the same id, so they can’t be told apart.',
   packetMissing: 'Its packet isn’t in the backup.',
   packetSkipped: 'Its packet was skipped.',
   petMissing: 'Its pet isn’t in this packet.',
