@@ -1,7 +1,9 @@
+import { UnreadableRecordError } from './errors';
 import { createEmptyIndex, ensureIndexReplica, readIndex } from './indexFile';
 import { createObservable } from './observable';
 import { deleteOrphanFiles, ignoreCleanupError } from './orphans';
 import { assertPhotoPath } from './paths';
+import { readPhotoFile } from './photoFile';
 import { createSalvageReader } from './salvageReader';
 import {
   commitStagingDirectory,
@@ -134,7 +136,9 @@ export const createStore = ({ fileSystem, crypto }) => {
       return directory.getUri(photoPath);
     },
     readPhotoBase64: async (photoPath) => {
-      assertPhotoPath(photoPath);
+      if (!(await readPhotoFile({ directory, crypto }, photoPath))) {
+        throw new UnreadableRecordError(`File at photoPath ${photoPath} is missing or corrupt`);
+      }
       return directory.readBase64(photoPath);
     },
   };

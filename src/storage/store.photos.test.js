@@ -24,6 +24,14 @@ test('reads a photo as base64', async () => {
   expect(await storage.store.readPhotoBase64(storage.packet.pets[0].photoPath)).toBe('/9gBAf/Z');
 });
 
+test('refuses to read a truncated photo', async () => {
+  await truncateFiles(storage.fileSystem, /photos\//);
+
+  const read = storage.store.readPhotoBase64(storage.packet.pets[0].photoPath);
+
+  await expect(read).rejects.toThrow('is missing or corrupt');
+});
+
 test('resolves a photoPath inside the current store directory', async () => {
   const uri = await storage.store.getPhotoUri('photos/abc.jpg');
 
