@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { openStorage } from '../../dev/fakes/openStorage';
 import { packetContentArbitrary } from '../support/arbitraries';

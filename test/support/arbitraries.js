@@ -1,5 +1,5 @@
 // fast-check generators of valid packet contents, with every field of the schemas.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addCalendarDays } from '../../src/utils/calendar';
 import { CONTACT_ROLES, SPECIES } from '../../src/validation/items';
