@@ -48,7 +48,7 @@ const iteratorHelperCall = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['dist/', 'build/', '**/.expo/']),
+  globalIgnores(['**/dist/', 'build/', '**/.expo/']),
   expoConfig,
   {
     rules: {

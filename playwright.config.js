@@ -1,11 +1,9 @@
-const { defineConfig } = require('@playwright/test');
+import { defineConfig } from '@playwright/test';
 
-const { chromiumLaunchOptions } = require('./dev/chromium');
+import { sharedPlaywrightConfig } from './dev/automation/webServer';
 
-module.exports = defineConfig({
+export default defineConfig({
+  ...sharedPlaywrightConfig,
   testDir: 'test/e2e',
-  outputDir: 'build/playwright',
-  reporter: 'list',
-  timeout: 180_000,
-  use: { launchOptions: chromiumLaunchOptions },
+  fullyParallel: true,
 });

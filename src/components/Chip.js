@@ -13,16 +13,25 @@ const CONTENT_COLORS = {
   value: 'onInfoContainer',
 };
 
-const Chip = ({ label, icon, trailingIcon, variant = 'plain', isLocked, ...touchableProps }) => {
+const Chip = ({
+  label,
+  icon,
+  trailingIcon,
+  variant = 'plain',
+  isLocked,
+  style,
+  ...touchableProps
+}) => {
   const styles = useStyles(createStyles);
   const color = CONTENT_COLORS[variant];
   const isFilled = variant === 'selected' || variant === 'value';
 
   return (
     <Touchable
-      aria-label={isLocked ? `${label}, Pro` : label}
+      aria-label={label}
+      isLocked={isLocked}
       hitSlop={(MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2}
-      style={[styles.chip, styles[variant], isLocked && styles.locked]}
+      style={[styles.chip, styles[variant], isLocked && styles.locked, style]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={18} color={color} />}

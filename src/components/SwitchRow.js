@@ -19,7 +19,8 @@ const SwitchRow = ({ label, hint, value, isLocked, style, onChange }) => {
   return (
     <Touchable
       role="switch"
-      aria-label={isLocked ? `${label}, Pro` : label}
+      aria-label={label}
+      isLocked={isLocked}
       aria-checked={value}
       accessibilityHint={hint}
       style={[styles.row, style]}

@@ -1,7 +1,11 @@
+import { Divider } from 'react-native-paper';
+
 import BackupProgress from '../components/backup/BackupProgress';
 import BackupResultSheet from '../components/backup/BackupResultSheet';
 import Button from '../components/Button';
+import Card from '../components/Card';
 import InfoCard from '../components/InfoCard';
+import LinkRow from '../components/LinkRow';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
@@ -41,22 +45,25 @@ const BackupScreen = () => {
             onPress={saveBackup}
           />
         </InfoCard>
-        <InfoCard
-          icon="tray-arrow-down"
-          tone="info"
-          title="Import"
-          message="Adds a backup’s packets as new copies. Everything here stays."
-        >
-          <Button label="Import" variant="outlined" disabled={isBusy} onPress={importBackup} />
-        </InfoCard>
-        <InfoCard
-          icon="backup-restore"
-          tone="warning"
-          title="Restore"
-          message="Replaces everything on this device with a backup."
-        >
-          <Button label="Restore" variant="outlined" disabled={isBusy} onPress={restoreBackup} />
-        </InfoCard>
+        <Card isList>
+          <LinkRow
+            icon="tray-arrow-down"
+            tone="info"
+            title="Import"
+            detail="Add a backup’s packets as new copies. Everything here stays."
+            disabled={isBusy}
+            onPress={importBackup}
+          />
+          <Divider />
+          <LinkRow
+            icon="backup-restore"
+            tone="warning"
+            title="Restore"
+            detail="Replace everything on this device with a backup."
+            disabled={isBusy}
+            onPress={restoreBackup}
+          />
+        </Card>
       </ScrollContent>
       {result && <BackupResultSheet result={result} onClose={clearResult} />}
     </Screen>

@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import Button from '../components/Button';
 import ExportSheet from '../components/export/ExportSheet';
 import HandoffTimesNotice from '../components/export/HandoffTimesNotice';
-import LayoutChips from '../components/export/LayoutChips';
+import LayoutPicker from '../components/export/LayoutPicker';
 import SensitiveSwitch from '../components/export/SensitiveSwitch';
 import SummaryView from '../components/export/SummaryView';
 import PacketLoader from '../components/packets/PacketLoader';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import { useSummaryOptions } from '../hooks/useSummaryOptions';
-import { spacing } from '../styles/theme';
+import { contentColumn, spacing } from '../styles/theme';
 
 const PreviewScreen = ({ navigation, route }) => {
   const { packetId } = route.params;
@@ -22,13 +22,7 @@ const PreviewScreen = ({ navigation, route }) => {
 
   const header = (
     <ScreenHeader title="Preview">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.layouts}
-      >
-        <LayoutChips layout={options.layout} onChange={options.setLayout} />
-      </ScrollView>
+      <LayoutPicker layout={options.layout} style={styles.layouts} onChange={options.setLayout} />
     </ScreenHeader>
   );
 
@@ -60,7 +54,12 @@ const PreviewScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  layouts: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  layouts: {
+    ...contentColumn,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   sensitiveSwitch: { marginTop: -spacing.sm, marginBottom: spacing.xs },
 });
 

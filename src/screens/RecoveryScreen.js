@@ -23,7 +23,7 @@ const RecoveryScreen = ({ navigation }) => {
     >
       <EmptyState
         illustration="error"
-        title="Your packet list can’t be read"
+        title="Petbrief can’t read your packet list"
         message="Nothing has been deleted. Restore a backup, or let Petbrief recover the packets it can still read."
       >
         <Button label="Restore a backup" disabled={isBusy} onPress={restoreBackup} />

@@ -3,14 +3,11 @@ import { Divider } from 'react-native-paper';
 import appConfig from '../../app.json';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
-import LayoutChips from '../components/export/LayoutChips';
+import LayoutPicker from '../components/export/LayoutPicker';
 import FieldFrame from '../components/fields/FieldFrame';
 import HeaderSurface from '../components/HeaderSurface';
-import Icon from '../components/Icon';
-import IconTile from '../components/IconTile';
 import InfoCard from '../components/InfoCard';
-import ListRow from '../components/ListRow';
-import ProBadge from '../components/ProBadge';
+import LinkRow from '../components/LinkRow';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import SwitchRow from '../components/SwitchRow';
@@ -49,25 +46,26 @@ const SettingsScreen = ({ navigation }) => {
       <ScrollContent>
         <TierCard />
         <Card isList>
-          <ListRow
+          <LinkRow
+            icon="backup-restore"
+            tone="info"
             title="Backup & Restore"
-            details={[lastBackupText]}
-            leading={<IconTile icon="backup-restore" tone="info" />}
-            trailing={<Icon name="chevron-right" />}
+            detail={lastBackupText}
             onPress={() => navigation.navigate('Backup')}
           />
           <Divider />
-          <ListRow
+          <LinkRow
+            icon="bookmark-outline"
+            tone="warning"
             title="Templates"
-            details={['Start each trip filled in']}
-            leading={<IconTile icon="bookmark-outline" tone="warning" />}
-            trailing={templates.isLocked ? <ProBadge /> : <Icon name="chevron-right" />}
+            detail="Start each trip filled in"
+            isLocked={templates.isLocked}
             onPress={handleOpenTemplates}
           />
         </Card>
         <InfoCard icon="export-variant" tone="success" title="Exports">
           <FieldFrame label="Default layout">
-            <LayoutChips
+            <LayoutPicker
               layout={resolveLayout(tier, defaultLayout)}
               onChange={(layout) => updateSettings({ defaultLayout: layout })}
             />

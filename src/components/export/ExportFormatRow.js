@@ -2,8 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import Icon from '../Icon';
-import IconTile from '../IconTile';
-import ListRow from '../ListRow';
+import LinkRow from '../LinkRow';
 
 const FORMATS = {
   pdf: { title: 'PDF', detail: 'To print or send', icon: 'file-document-outline', tone: 'success' },
@@ -29,16 +28,11 @@ const FORMATS = {
 
 const ExportFormatRow = ({ format, isBusy, onPress }) => {
   const { colors } = useTheme();
-  const { title, detail, icon, tone } = FORMATS[format];
 
   return (
-    <ListRow
-      title={title}
-      details={[detail]}
-      aria-label={title}
-      accessibilityHint={detail}
+    <LinkRow
+      {...FORMATS[format]}
       aria-busy={isBusy}
-      leading={<IconTile icon={icon} tone={tone} />}
       trailing={
         isBusy ? (
           <ActivityIndicator color={colors.primary} aria-hidden />

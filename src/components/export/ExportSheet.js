@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import ExportFormatRow from './ExportFormatRow';
-import LayoutChips from './LayoutChips';
+import LayoutPicker from './LayoutPicker';
 import LeakedCodeSheet from './LeakedCodeSheet';
 import SensitiveSwitch from './SensitiveSwitch';
 import { hasTripDates } from '../../domain/trip';
@@ -38,7 +38,7 @@ const ExportSheet = ({ packet, options, onOpenEditor, onClose }) => {
     <>
       <Sheet title="Export" onClose={onClose}>
         <WarningsNotice packet={packet} onOpenEditor={handleOpenEditor} />
-        <LayoutChips layout={options.layout} onChange={options.setLayout} />
+        <LayoutPicker layout={options.layout} onChange={options.setLayout} />
         {options.layout === 'dayByDay' && !hasTripDates(packet) && (
           <Notice
             icon="calendar-blank-outline"

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import { isPacketEmpty } from '../../domain/packetState';
 import { hasTripDates } from '../../domain/trip';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
@@ -23,11 +24,22 @@ const SummaryView = ({ packet, options: { layout, includeSensitive }, onOpenEdit
     useCallback(async () => renderSummaryHtml(await loadSummary(), layout), [loadSummary, layout]),
   );
 
+  if (isPacketEmpty(packet)) {
+    return (
+      <EmptyState
+        illustration="packet"
+        title="Nothing to show yet"
+        message="Add a pet, and your sitter’s summary takes shape here."
+      >
+        <Button label="Add a pet" icon="plus" onPress={() => onOpenEditor({ form: 'pets' })} />
+      </EmptyState>
+    );
+  }
   if (layout === 'dayByDay' && !hasTripDates(packet)) {
     return (
       <EmptyState
         illustration="calendar"
-        title="Day-by-Day needs trip dates"
+        title="When is your trip?"
         message="Add your first and last day, and each day gets its own checklist."
       >
         <Button label="Add trip dates" onPress={() => onOpenEditor({ form: 'trip' })} />

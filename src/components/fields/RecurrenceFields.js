@@ -39,7 +39,7 @@ const RecurrenceFields = ({ packet }) => {
           <DateField
             name="recurrence.firstDueDate"
             label="Counting from"
-            hint="A day when it’s due, such as the last time you did it."
+            hint="The last day it was due, or the first day it will be."
             trip={packet}
           />
         </>

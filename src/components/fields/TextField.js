@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import FieldFrame from './FieldFrame';
 import Input from './Input';
@@ -15,7 +16,12 @@ const KEYBOARDS = {
   name: { ...UNCORRECTED, autoCapitalize: 'words' },
   address: { ...UNCORRECTED, autoCapitalize: 'words', autoComplete: 'street-address' },
   number: { ...UNCORRECTED, inputMode: 'numeric' },
-  phone: { ...UNCORRECTED, inputMode: 'tel' },
+  // The iOS phone pad has no space, bracket or letters, which "(202) 555-0177 ext. 2" needs.
+  phone: {
+    ...UNCORRECTED,
+    autoCapitalize: 'none',
+    keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad',
+  },
 };
 
 /** The return key moves to the field named nextName, or closes the keyboard without one. */

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import FieldFrame from './FieldFrame';
 import PickerButton from './PickerButton';
 import TimePrompt from './TimePrompt';
+import TimeSuggestions from './TimeSuggestions';
 import { useLocale } from '../../context/LocaleContext';
 import { useField } from '../../hooks/useField';
-import Chip from '../Chip';
-import ChipRow from '../ChipRow';
 
 /** While the field is empty, its picker opens at initialTime and suggestedTimes show as chips. */
 const TimeField = ({
@@ -32,18 +31,7 @@ const TimeField = ({
         onPress={() => setIsPicking(true)}
         onClear={() => onChange('')}
       />
-      {!value && suggestedTimes.length > 0 && (
-        <ChipRow>
-          {suggestedTimes.map((time) => (
-            <Chip
-              key={time}
-              label={formatTime(time)}
-              aria-label={`Use ${formatTime(time)} for ${label}`}
-              onPress={() => onChange(time)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {!value && <TimeSuggestions fieldLabel={label} times={suggestedTimes} onSelect={onChange} />}
       {isPicking && (
         <TimePrompt
           initialTime={value || initialTime}

@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import FieldFrame from './FieldFrame';
 import TimePrompt from './TimePrompt';
+import TimeSuggestions from './TimeSuggestions';
 import { useLocale } from '../../context/LocaleContext';
 import { useField } from '../../hooks/useField';
 import { removeDuplicates, toggleValue } from '../../utils/collections';
@@ -28,6 +29,8 @@ const TimesField = ({ suggestedTimes, offersAnyTime = false }) => {
   const { value: times, onChange, error, frameRef } = useField('times');
   const { formatTime } = useLocale().formatter;
   const [isPicking, setIsPicking] = useState(false);
+  // Beside a saved schedule, suggestions could be misread as part of it.
+  const [showsSuggestions] = useState(times.length === 0);
   const recurrenceType = useWatch({ name: 'recurrence.type', exact: true });
 
   if (recurrenceType === 'asNeeded' && times.length === 0) {
@@ -53,18 +56,8 @@ const TimesField = ({ suggestedTimes, offersAnyTime = false }) => {
         <Chip label="Add time" icon="plus" variant="dashed" onPress={() => setIsPicking(true)} />
         {offersAnyTime && times.length === 0 && <AnyTimeChip />}
       </ChipRow>
-      {unusedTimes.length > 0 && (
-        <ChipRow>
-          {unusedTimes.map((time) => (
-            <Chip
-              key={time}
-              label={formatTime(time)}
-              aria-label={`Add ${formatTime(time)}`}
-              icon="plus"
-              onPress={() => handleAdd(time)}
-            />
-          ))}
-        </ChipRow>
+      {showsSuggestions && (
+        <TimeSuggestions fieldLabel="Times" times={unusedTimes} onSelect={handleAdd} />
       )}
       {isPicking && (
         <TimePrompt

@@ -23,7 +23,7 @@ const PacketLoader = ({ packetId, children }) => {
       {error ? (
         <EmptyState
           illustration="error"
-          title="This packet can’t be read"
+          title="Can’t read this packet"
           message="Its file is damaged. Your other packets are fine. If you have a backup, import it to get this one back."
         >
           <Button label="Backup & Restore" onPress={() => navigation.replace('Backup')} />

@@ -45,7 +45,8 @@ const SelectionActions = ({ rows, isArchivedTab, onDone }) => {
         {actions.map((action) => (
           <Touchable
             key={action.label}
-            aria-label={action.isLocked ? `${action.label}, Pro` : action.label}
+            aria-label={action.label}
+            isLocked={action.isLocked}
             disabled={rows.length === 0}
             style={styles.action}
             onPress={() => action.runAction({ onDone })}

@@ -2,23 +2,30 @@ import { View } from 'react-native';
 
 import PetAvatar from './PetAvatar';
 import { useStyles } from '../../hooks/useStyles';
-import { radii } from '../../styles/theme';
+import { radii, spacing } from '../../styles/theme';
+import AppText from '../AppText';
 
-const MAX_AVATARS = 3;
+const MAX_AVATARS = 2;
 const PLACEHOLDER_PETS = [{ species: 'other' }];
 
 const PetAvatarStack = ({ pets }) => {
   const styles = useStyles(createStyles);
   const shownPets = pets.length > 0 ? pets.slice(0, MAX_AVATARS) : PLACEHOLDER_PETS;
-  const overlap = { marginLeft: shownPets.length === MAX_AVATARS ? -28 : -14 };
 
   return (
-    <View style={styles.stack}>
+    <View aria-hidden style={styles.stack}>
       {shownPets.map((pet, index) => (
-        <View key={index} style={[styles.ring, index > 0 && overlap]}>
+        <View key={index} style={[styles.ring, index > 0 && styles.overlapping]}>
           <PetAvatar pet={pet} />
         </View>
       ))}
+      {pets.length > MAX_AVATARS && (
+        <View style={styles.counter}>
+          <AppText variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1}>
+            {`+${pets.length - MAX_AVATARS}`}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 };
@@ -26,6 +33,17 @@ const PetAvatarStack = ({ pets }) => {
 const createStyles = (colors) => ({
   stack: { flexDirection: 'row', margin: -2 },
   ring: { padding: 2, borderRadius: radii.round, backgroundColor: colors.surface },
+  overlapping: { marginLeft: -spacing.lg },
+  counter: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -2,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radii.round,
+    backgroundColor: colors.primary,
+  },
 });
 
 export default PetAvatarStack;

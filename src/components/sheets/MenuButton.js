@@ -27,7 +27,8 @@ const MenuButton = ({ title, label = `Options for ${title}`, actions, onBeforeOp
             {actions.filter(Boolean).map((action) => (
               <ListRow
                 key={action.label}
-                aria-label={action.isLocked ? `${action.label}, Pro` : action.label}
+                aria-label={action.label}
+                isLocked={action.isLocked}
                 title={action.label}
                 titleColor={action.isDestructive ? 'error' : 'text'}
                 leading={
