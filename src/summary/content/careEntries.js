@@ -59,7 +59,7 @@ const buildScheduleFields = ({ packet, formatter }, sectionKey, item, itemTasks)
   if (isNotDue(packet, sectionKey, item, itemTasks.length)) {
     return {
       headline: [NOT_DUE_TEXT],
-      lines: [joinDetails([timePhrases.join(', '), recurrencePhrases.join(', ')])],
+      lines: [timePhrases.join(', '), recurrencePhrases.join(', ')].filter(Boolean),
     };
   }
   if (timePhrases.length === 0) {

@@ -17,7 +17,7 @@ test.each([
   [
     'a finished course as not due',
     { endDate: '2026-02-06' },
-    'Not due during this trip\n  8:00 AM · Every day, until Feb 6, 2026',
+    'Not due during this trip\n  8:00 AM\n  Every day, until Feb 6, 2026',
   ],
   ['a missing schedule', { times: [], recurrence: undefined }, 'No schedule given. Ask the owner.'],
 ])('prints %s', (subject, fields, expected) => {

@@ -96,12 +96,12 @@ export const BASE_STYLES = markup`
   .line, .cutout-line { fill: none; stroke: currentColor; stroke-linecap: round; stroke-linejoin: round; }
   .cutout-line { stroke: var(--tint); }
 
-  .permission { padding: 0.9rem 1.2rem; border: 1px solid var(--outline); border-radius: 0.7rem; }
+  .permission { padding: 0.7rem 1rem; border: 1px solid var(--outline); border-radius: 0.7rem; }
   .permission-statement { margin: 0.2rem 0 0.5rem; }
   .permission-fields { display: grid; grid-template-columns: auto 1fr auto 1fr; align-items: baseline; gap: 0.3rem 1.2rem; }
   .permission-field { display: contents; }
   .permission-field .blank { width: auto; height: 1.8rem; }
-  .signatures { display: flex; gap: 2rem; margin-top: 2.8rem; }
+  .signatures { display: flex; gap: 2rem; margin-top: 2.4rem; }
   .signatures p { flex: 1; padding-top: 0.2rem; border-top: 1px solid var(--text); }
   .signatures p:first-child { flex: 2.5; }
 `;
