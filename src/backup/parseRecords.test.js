@@ -1,6 +1,6 @@
 import { parseData } from './format';
 import { parseRecords } from './parseRecords';
-import { buildData, encodeJson } from '../../test/support/backupFixture';
+import { buildData } from '../../test/support/backupFixture';
 import {
   buildAccessNote,
   buildContact,
@@ -9,6 +9,7 @@ import {
   buildPet,
   buildTemplate,
 } from '../../test/support/builders';
+import { encodeJson } from '../storage/bytes';
 
 const parseDocument = (data) => parseRecords(parseData(encodeJson(data)), () => {});
 

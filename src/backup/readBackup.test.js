@@ -4,13 +4,13 @@ import { openStorage } from '../../dev/fakes/openStorage';
 import {
   buildArchive,
   buildData,
-  encodeJson,
   getRefusalCode,
   readArchive,
   readJsonEntry,
   rezipArchive,
 } from '../../test/support/backupFixture';
 import { readSampleBytes } from '../../test/support/samples';
+import { encodeJson } from '../storage/bytes';
 
 const twoPets = readSampleBytes('two-pets');
 const twoPetsManifest = readJsonEntry(twoPets, 'manifest.json');

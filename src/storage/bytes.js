@@ -2,6 +2,8 @@ const textEncoder = new TextEncoder();
 
 export const encodeText = (text) => textEncoder.encode(text);
 
+export const encodeJson = (value) => encodeText(JSON.stringify(value));
+
 export const countBytes = (chunks) => chunks.reduce((total, chunk) => total + chunk.length, 0);
 
 export const concatenateBytes = (chunks) => {

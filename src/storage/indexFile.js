@@ -1,4 +1,5 @@
 // In memory an index holds each collection as a Map from record id to row.
+import { concatenateBytes, encodeText } from './bytes';
 import { readJsonFile, writeJsonFile } from './jsonFile';
 import { getIndexName, getReplicaPath, parseGenerations, PENDING_INDEX_NAME } from './paths';
 
@@ -30,26 +31,29 @@ export const readIndex = async (context) => {
   };
 };
 
-// Rows are immutable and a save changes one, so the JSON of the others is reused.
-const jsonByRow = new WeakMap();
+// Rows are immutable and a save changes one, so the bytes of the others are reused.
+const bytesByRow = new WeakMap();
 
-const stringifyRow = (row) => {
-  if (!jsonByRow.has(row)) {
-    jsonByRow.set(row, JSON.stringify(row));
+const encodeRowWithComma = (row) => {
+  if (!bytesByRow.has(row)) {
+    bytesByRow.set(row, encodeText(`${JSON.stringify(row)},`));
   }
-  return jsonByRow.get(row);
+  return bytesByRow.get(row);
 };
 
-const stringifyRows = (rowsById) => `[${[...rowsById.values()].map(stringifyRow).join(',')}]`;
+/** Returns the elements of a JSON array, without the last row's comma. */
+const encodeRows = (rowsById) =>
+  concatenateBytes([...rowsById.values()].map(encodeRowWithComma)).subarray(0, -1);
 
 export const writePendingIndex = (context, { retainedStoreNumbers, packets, templates }) => {
-  const members = [
-    `"version":${STORE_VERSION}`,
-    `"retainedStoreNumbers":${JSON.stringify(retainedStoreNumbers)}`,
-    `"packets":${stringifyRows(packets)}`,
-    `"templates":${stringifyRows(templates)}`,
-  ];
-  return writeJsonFile(context, PENDING_INDEX_NAME, `{${members.join(',')}}`);
+  const dataBytes = concatenateBytes([
+    encodeText(`{"version":${STORE_VERSION},"packets":[`),
+    encodeRows(packets),
+    encodeText('],"templates":['),
+    encodeRows(templates),
+    encodeText(`],"retainedStoreNumbers":${JSON.stringify(retainedStoreNumbers)}}`),
+  ]);
+  return writeJsonFile(context, PENDING_INDEX_NAME, dataBytes);
 };
 
 export const commitPendingIndex = async (directory, generation) => {

@@ -26,8 +26,8 @@ export const readJsonFile = (context, path) =>
       throw new UnreadableRecordError(`File ${path} and its replica are unreadable`, { cause });
     });
 
-export const writeJsonFile = async ({ directory, crypto }, path, json) => {
-  const dataBytes = encodeText(json);
+/** dataBytes is the data as JSON in UTF-8. */
+export const writeJsonFile = async ({ directory, crypto }, path, dataBytes) => {
   const header = buildHeader(await crypto.computeSha256(dataBytes));
   const bytes = concatenateBytes([encodeText(header), dataBytes, encodeText(FOOTER)]);
   for (const copyPath of listCopyPaths(path)) {

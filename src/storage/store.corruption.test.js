@@ -1,3 +1,4 @@
+import { encodeJson } from './bytes';
 import { openDirectory } from './directory';
 import { UnreadableRecordError } from './errors';
 import { writeJsonFile } from './jsonFile';
@@ -121,7 +122,11 @@ describe('the index', () => {
       crypto: storage.crypto,
     };
 
-    await writeJsonFile(context, 'index.4.json', '{"version":2,"packets":[],"templates":[]}');
+    await writeJsonFile(
+      context,
+      'index.4.json',
+      encodeJson({ version: 2, packets: [], templates: [] }),
+    );
 
     expect(await getStatusAfterRestart(fileSystem)).toBe('unreadable');
   });

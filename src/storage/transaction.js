@@ -1,3 +1,4 @@
+import { encodeJson } from './bytes';
 import { UnreadableRecordError } from './errors';
 import { commitPendingIndex, writePendingIndex } from './indexFile';
 import { readJsonFile, writeJsonFile } from './jsonFile';
@@ -47,7 +48,7 @@ const createWriter = (context, nextIndex, touchedPaths) => {
     const filePath = getRecordPath(collection, fileId, nextIndex.generation);
     touchRowFiles(previousRow);
     touchedPaths.push(filePath);
-    await writeJsonFile(context, filePath, JSON.stringify(record));
+    await writeJsonFile(context, filePath, encodeJson(record));
     nextIndex[collection].set(record.id, { ...row, filePath });
   };
 

@@ -1,10 +1,9 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 
 import { buildPacket } from './builders';
 import { PRO } from './storageFixture';
 import { openStorage } from '../../dev/fakes/openStorage';
-
-export const encodeJson = (value) => strToU8(JSON.stringify(value));
+import { encodeJson } from '../../src/storage/bytes';
 
 export const readJsonEntry = (zipBytes, name) => JSON.parse(strFromU8(unzipSync(zipBytes)[name]));
 
