@@ -16,6 +16,7 @@ const createNativeProject = (platform) => ({
     '<rootDir>/src/{services,components,context,hooks,styles}/**/*.test.js',
     '<rootDir>/test/acceptance/**/*.test.js',
   ],
+  testPathIgnorePatterns: platform === 'ios' ? ['androidBack'] : [],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupNative.js'],
   transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM})/)`],
 });

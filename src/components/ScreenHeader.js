@@ -19,7 +19,9 @@ const ScreenHeader = ({ title, titleAccessory, actions, onClose, children }) => 
           <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />
         )}
         <View style={styles.title}>
-          <Heading numberOfLines={2}>{title}</Heading>
+          <Heading numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Heading>
           {titleAccessory}
         </View>
         {actions}

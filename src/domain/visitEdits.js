@@ -1,11 +1,9 @@
 // Turns the visit form's values into ordinary visit windows.
 import { upsertItems } from './items';
 import { listTripDates } from './trip';
-import { doVisitsOverlap, groupIdenticalVisits, indexVisitSpans } from './visits';
+import { doVisitsOverlap, getVisitKey, indexVisitSpans } from './visits';
 import { getIsoWeekday } from '../utils/calendar';
 import { removeDuplicates } from '../utils/collections';
-
-const getVisitKey = (visit) => groupIdenticalVisits([visit])[0].key;
 
 const pickVisitDetails = ({ start, end, endsNextDay, tasks }) => ({
   start,

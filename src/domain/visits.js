@@ -11,11 +11,13 @@ export const getVisitEnd = (visit) => `${getEndDate(visit)}T${visit.end}`;
 
 export const sortVisits = (visits) => sortByKey(visits, getVisitStart);
 
-/** Groups visits that differ only in their date. Groups are ordered by their first visit. */
+/** Equal for identical visits: those that differ only in their id and date. */
+export const getVisitKey = ({ start, end, endsNextDay, tasks }) =>
+  [start, end, Boolean(endsNextDay), tasks].join('|');
+
+/** Groups identical visits. Groups are ordered by their first visit. */
 export const groupIdenticalVisits = (visitWindows) => {
-  const visitsByKey = groupByKey(sortVisits(visitWindows), ({ start, end, endsNextDay, tasks }) =>
-    [start, end, Boolean(endsNextDay), tasks].join('|'),
-  );
+  const visitsByKey = groupByKey(sortVisits(visitWindows), getVisitKey);
   return [...visitsByKey].map(([key, visits]) => ({ key, visits }));
 };
 

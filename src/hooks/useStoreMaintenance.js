@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useIsAppActive } from './useIsAppActive';
 
 /** Runs the work that can wait until the first screen has drawn. */
-export const useStoreMaintenance = ({ cache }, { store, entitlementStore, recoveredPetDraft }) => {
+export const useStoreMaintenance = ({ cache }, { store, entitlementStore }) => {
   const isAppActive = useIsAppActive();
 
   useEffect(() => {
@@ -12,11 +12,8 @@ export const useStoreMaintenance = ({ cache }, { store, entitlementStore, recove
     }
   }, [isAppActive, entitlementStore]);
 
-  // A clean-up that fails runs again at the next launch. A recovered photo is still in the cache.
+  // A clean-up that fails runs again at the next launch.
   useEffect(() => {
-    Promise.allSettled([
-      store.deleteOrphans(),
-      !recoveredPetDraft?.photo && cache.clearTemporaryFiles(),
-    ]);
-  }, [cache, store, recoveredPetDraft]);
+    Promise.allSettled([store.deleteOrphans(), cache.clearTemporaryFiles()]);
+  }, [cache, store]);
 };

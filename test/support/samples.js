@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { SECTION_KEYS } from '../../src/validation/items';
 import { packetSchema } from '../../src/validation/packet';
@@ -27,3 +27,10 @@ export const readSamplePhotos = (name) =>
       .filter(([entryName]) => entryName.startsWith('photos/'))
       .map(([entryName, bytes]) => [entryName, Buffer.from(bytes).toString('base64')]),
   );
+
+/** Returns a sample's archive with text replaced in one entry. It does not update checksums. */
+export const editSample = (name, entryName, text, replacement) => {
+  const entries = unzipSync(readSampleBytes(name));
+  const editedText = strFromU8(entries[entryName]).replace(text, replacement);
+  return zipSync({ ...entries, [entryName]: strToU8(editedText) });
+};

@@ -1,1 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
+
+// Each mock is the one that its library ships for Jest.
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,14 +1,6 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-
 import { THREE_SAMPLES } from './steps';
-import { readSampleBytes } from '../../../test/support/samples';
+import { editSample, readSampleBytes } from '../../../test/support/samples';
 import { blockFileSystem, corruptFiles } from '../../automation/storeFaults';
-
-const createBackupWithoutDose = () => {
-  const entries = unzipSync(readSampleBytes('weekend'));
-  const dataJson = strFromU8(entries['data.json']).replace('25 mg', '');
-  return zipSync({ ...entries, 'data.json': strToU8(dataJson) });
-};
 
 const openBackupScreen = async (app) => {
   await app.launchApp({ sample: THREE_SAMPLES });
@@ -40,7 +32,7 @@ export const backupScenes = {
   },
   'backup-import-result': async (app) => {
     await openBackupScreen(app);
-    await app.chooseFile('Import', createBackupWithoutDose());
+    await app.chooseFile('Import', editSample('weekend', 'data.json', '25 mg', ''));
     await app.waitForText('Import finished');
   },
   'backup-corrupt': async (app) => {

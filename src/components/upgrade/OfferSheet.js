@@ -44,36 +44,9 @@ const OfferSheet = ({ reason, onClose }) => {
     retry();
   };
 
-  const footer = (
-    <View style={styles.footer}>
-      {notice && <Notice {...notice} />}
-      {error ? (
-        <Button label="Try again" onPress={handleRetry} />
-      ) : (
-        <Button
-          label="Buy"
-          disabled={!selectedProduct}
-          isBusy={isRunning}
-          onPress={() => runStoreCall(() => entitlementStore.purchase(selectedProduct.id))}
-        />
-      )}
-      <View style={styles.links}>
-        <Button
-          label="Restore purchases"
-          variant="text"
-          onPress={() => runStoreCall(entitlementStore.restorePurchases)}
-        />
-        <Button
-          label="Manage subscription"
-          variant="text"
-          onPress={() => runTask(entitlementStore.openManageSubscription)}
-        />
-      </View>
-    </View>
-  );
-
+  // Buy scrolls with the prices, so that nobody can press it without having seen them.
   return (
-    <Sheet title="Petbrief Pro" footer={footer} onClose={onClose}>
+    <Sheet title="Petbrief Pro" onClose={onClose}>
       <AppText variant="small" color="secondaryText">
         {describeUpgradeReason(reason, entitlement)}
       </AppText>
@@ -82,17 +55,42 @@ const OfferSheet = ({ reason, onClose }) => {
       {selectedProduct && (
         <ProductList products={products} selectedProduct={selectedProduct} onSelect={setChosenId} />
       )}
+      <View style={styles.actions}>
+        {notice && <Notice {...notice} />}
+        {error ? (
+          <Button label="Try again" onPress={handleRetry} />
+        ) : (
+          <Button
+            label="Buy"
+            disabled={!selectedProduct}
+            isBusy={isRunning}
+            onPress={() => runStoreCall(() => entitlementStore.purchase(selectedProduct.id))}
+          />
+        )}
+        <View style={styles.links}>
+          <Button
+            label="Restore purchases"
+            variant="text"
+            onPress={() => runStoreCall(entitlementStore.restorePurchases)}
+          />
+          <Button
+            label="Manage subscription"
+            variant="text"
+            onPress={() => runTask(entitlementStore.openManageSubscription)}
+          />
+        </View>
+      </View>
     </Sheet>
   );
 };
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm },
+  actions: { gap: spacing.sm },
   links: {
     flexDirection: 'row',
     justifyContent: 'space-around',
     marginTop: -spacing.xs,
-    marginBottom: -spacing.md,
+    marginBottom: -spacing.sm,
   },
 });
 
