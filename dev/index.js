@@ -1,8 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import App from '../App';
+
+// The default on a phone: inactive tabs leave the view tree instead of staying focusable beneath.
+enableScreens();
 
 // require() evaluates one side only: the device adapters need native modules that a browser lacks.
 const servicesPromise =

@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 const DEFAULT_NOW = '2027-03-07T18:40';
+const TRANSITION_MS = 600;
 
 /** Drives the dev entry in a Playwright page as a user would: by roles, labels and visible text. */
 export const createBrowserApp = (page) => {
@@ -35,6 +36,7 @@ export const createBrowserApp = (page) => {
     openBackupScreen,
     pressRadio: (name) => getControl('radio', name).click(),
     pressSwitch: (name) => getControl('switch', name).click(),
+    waitForTransitions: () => page.waitForTimeout(TRANSITION_MS),
     waitForText: (text) => getText(text).waitFor(),
     openPacket: (title) => pressButton(new RegExp(`^${title}`)),
 

@@ -6,7 +6,6 @@ import { SCENES } from './scenes';
 import { createBrowserApp } from '../automation/browserApp';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
-const TRANSITION_MS = 700;
 
 // Kept out of SCENES, which must run without a console error.
 const triggerRenderError = async (app) => {
@@ -31,14 +30,15 @@ const doubleTextSize = () => {
 
 for (const [name, runSteps] of Object.entries({ ...SCENES, 'render-error': triggerRenderError })) {
   test(name, async ({ page }, { project }) => {
+    const app = createBrowserApp(page);
     const saveScreenshot = async (variant) => {
-      await page.waitForTimeout(TRANSITION_MS);
+      await app.waitForTransitions();
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${project.name}-${variant}`, `${name}.png`),
       });
     };
 
-    await runSteps(createBrowserApp(page));
+    await runSteps(app);
     await saveScreenshot('light');
     await page.emulateMedia({ colorScheme: 'dark' });
     await saveScreenshot('dark');

@@ -1,6 +1,6 @@
 // fflate neither checks nor exposes the CRC-32 of an entry that it reads. The CRC is the only
 // protection of the manifest, and of every entry in a backup without checksums.
-import { ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
 
 const CENTRAL_HEADER_SIGNATURE = 0x02014b50;
 const CENTRAL_HEADER_BYTES = 46;
@@ -20,10 +20,5 @@ export const listDeclaredCrcs = (zipBytes, entryCount) => {
   return crcs.reverse();
 };
 
-/** Returns the unsigned CRC-32 that fflate's writer computes for bytes. */
-export const computeCrc = (bytes) => {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => {};
-  entry.push(bytes, true);
-  return entry.crc >>> 0;
-};
+/** Returns the unsigned CRC-32 of bytes, continuing from that of the preceding chunks. */
+export const computeCrc = (bytes, previousCrc = 0) => CRC32.buf(bytes, previousCrc) >>> 0;

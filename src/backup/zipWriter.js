@@ -1,9 +1,11 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip } from 'fflate';
 
 import { assertByteCount, assertEntryCount } from './archiveLimits';
+import { computeCrc } from './zipCrc';
 import { concatenateBytes, countBytes } from '../storage/bytes';
 
 const CHUNK_BYTES = 128 * 1024;
+const NO_COMPRESSION = 0;
 
 /** Zips a Map from entry name to bytes. Entries are stored: deflate is too slow without a JIT. */
 export const writeZip = async (entries, reportProgress) => {
@@ -21,15 +23,16 @@ export const writeZip = async (entries, reportProgress) => {
 
   let writtenBytes = 0;
   for (const [name, bytes] of entries) {
-    const entry = new ZipPassThrough(name);
-    zip.add(entry);
+    // Not a ZipPassThrough, whose own CRC takes nearly twice as long without a JIT.
+    const entry = { filename: name, compression: NO_COMPRESSION, size: bytes.length, crc: 0 };
     for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
       const chunk = bytes.subarray(offset, offset + CHUNK_BYTES);
-      entry.push(chunk);
+      entry.crc = computeCrc(chunk, entry.crc);
       writtenBytes += chunk.length;
       await reportProgress(writtenBytes / totalBytes);
     }
-    entry.push(new Uint8Array(), true);
+    zip.add(entry);
+    entry.ondata(null, bytes, true);
   }
   zip.end();
 

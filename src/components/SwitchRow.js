@@ -10,7 +10,7 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../styles/theme';
 const THUMB_TRAVEL = 20;
 
 /** The whole row is one switch, so its label is part of the touch target. */
-const SwitchRow = ({ label, hint, value, isLocked, style, onChange }) => {
+const SwitchRow = ({ label, hint, value, isLocked, labelVariant, onChange }) => {
   const styles = useStyles(createStyles);
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
@@ -23,11 +23,11 @@ const SwitchRow = ({ label, hint, value, isLocked, style, onChange }) => {
       isLocked={isLocked}
       aria-checked={value}
       accessibilityHint={hint}
-      style={[styles.row, style]}
+      style={styles.row}
       onPress={() => onChange(!value)}
     >
       <View style={styles.text}>
-        <AppText>{label}</AppText>
+        <AppText variant={labelVariant}>{label}</AppText>
         {hint && (
           <AppText variant="caption" color="secondaryText">
             {hint}

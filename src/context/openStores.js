@@ -26,7 +26,8 @@ export const openStores = async (services) => {
   const petDraftStore = createPetDraftStore(services);
 
   const [recoveredPetDraft] = await Promise.all([
-    recoverPetDraft(petDraftStore, photoPicker),
+    // An unreadable draft must not stop the launch.
+    recoverPetDraft(petDraftStore, photoPicker).catch(() => null),
     store.open(),
     settingsStore.open(),
     entitlementStore.open(),

@@ -8,6 +8,7 @@ import { useLocale } from '../context/LocaleContext';
 import { usePrompts } from '../context/PromptContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
+import { runWrite } from '../storage/runWrite';
 import { formatCount, formatList } from '../utils/text';
 
 const describeRestore = ({ createdAt, packetCount, omittedNames }, formatter) =>
@@ -25,7 +26,7 @@ const describeRestore = ({ createdAt, packetCount, omittedNames }, formatter) =>
  * { action, ...counts } after it.
  */
 export const useBackupActions = () => {
-  const { clock, documentPicker, sharing } = useServices();
+  const { clock, documentPicker, fileSystem, sharing } = useServices();
   const { backupService, settingsStore } = useStores();
   const { formatter } = useLocale();
   const { requestConfirmation } = usePrompts();
@@ -50,7 +51,9 @@ export const useBackupActions = () => {
   const createBackup = (deliverFile) =>
     runAction('create', async (onProgress) => {
       const { bytes, ...counts } = await backupService.createBackup({ onProgress });
-      if (!(await deliverFile({ bytes, fileName: counts.fileName, mimeType: 'application/zip' }))) {
+      const file = { bytes, fileName: counts.fileName, mimeType: 'application/zip' };
+      const isDelivered = await runWrite(fileSystem, () => deliverFile(file), bytes.length);
+      if (!isDelivered) {
         return null;
       }
       await settingsStore.updateSettings({ lastBackupAt: clock.getNow().toISOString() });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../components/Button';
 import ExportSheet from '../components/export/ExportSheet';
@@ -10,6 +10,7 @@ import SummaryView from '../components/export/SummaryView';
 import PacketLoader from '../components/packets/PacketLoader';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
+import SplitView from '../components/SplitView';
 import { useSummaryOptions } from '../hooks/useSummaryOptions';
 import { contentColumn, spacing } from '../styles/theme';
 
@@ -17,28 +18,42 @@ const PreviewScreen = ({ navigation, route }) => {
   const { packetId } = route.params;
   const options = useSummaryOptions();
   const [isExporting, setIsExporting] = useState(false);
+  // In landscape the controls move to the side, which leaves the summary the full height.
+  const { width, height } = useWindowDimensions();
+  const isPortrait = height >= width;
 
   const handleOpenEditor = (target) => navigation.navigate('Editor', { packetId, target });
 
+  const layoutPicker = <LayoutPicker layout={options.layout} onChange={options.setLayout} />;
+  const exportControls = (
+    <View style={styles.exportControls}>
+      <SensitiveSwitch options={options} />
+      <Button label="Export" icon="export-variant" onPress={() => setIsExporting(true)} />
+    </View>
+  );
   const header = (
     <ScreenHeader title="Preview">
-      <LayoutPicker layout={options.layout} style={styles.layouts} onChange={options.setLayout} />
+      {isPortrait && <View style={styles.headerControls}>{layoutPicker}</View>}
     </ScreenHeader>
-  );
-
-  const footer = (
-    <>
-      <SensitiveSwitch options={options} style={styles.sensitiveSwitch} />
-      <Button label="Export" icon="export-variant" onPress={() => setIsExporting(true)} />
-    </>
   );
 
   return (
     <PacketLoader packetId={packetId}>
       {(packet) => (
-        <Screen header={header} footer={footer}>
-          <HandoffTimesNotice packet={packet} onOpenEditor={handleOpenEditor} />
-          <SummaryView packet={packet} options={options} onOpenEditor={handleOpenEditor} />
+        <Screen header={header} footer={isPortrait && exportControls}>
+          <SplitView
+            sidebar={
+              !isPortrait && (
+                <View style={styles.sidebarControls}>
+                  {layoutPicker}
+                  {exportControls}
+                </View>
+              )
+            }
+          >
+            <HandoffTimesNotice packet={packet} onOpenEditor={handleOpenEditor} />
+            <SummaryView packet={packet} options={options} onOpenEditor={handleOpenEditor} />
+          </SplitView>
           {isExporting && (
             <ExportSheet
               packet={packet}
@@ -54,13 +69,9 @@ const PreviewScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  layouts: {
-    ...contentColumn,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
-  sensitiveSwitch: { marginTop: -spacing.sm, marginBottom: spacing.xs },
+  headerControls: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  sidebarControls: { gap: spacing.lg, padding: spacing.xs },
+  exportControls: { gap: spacing.xs, marginTop: -spacing.sm },
 });
 
 export default PreviewScreen;

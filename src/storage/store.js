@@ -1,3 +1,4 @@
+import { openDirectory } from './directory';
 import { UnreadableRecordError } from './errors';
 import { createEmptyIndex, ensureIndexReplica, readIndex } from './indexFile';
 import { createObservable } from './observable';
@@ -131,9 +132,9 @@ export const createStore = ({ fileSystem, crypto }) => {
     /** Like replaceContents, and also passes a reader of the unreadable directory. */
     salvageContents: (applyChanges) => enqueueTask(() => salvageContents(applyChanges)),
     readPacket: (id) => runRead((reader) => reader.readRecord('packets', id)),
-    getPhotoUri: async (photoPath) => {
+    getPhotoUri: async (photoPath, directoryPath = directory.path) => {
       assertPhotoPath(photoPath);
-      return directory.getUri(photoPath);
+      return openDirectory(fileSystem, directoryPath).getUri(photoPath);
     },
     readPhotoBase64: async (photoPath) => {
       if (!(await readPhotoFile({ directory, crypto }, photoPath))) {

@@ -1,4 +1,6 @@
 // Builders of valid records. A test overrides only the fields that it is about.
+import { EMPTY_SNAPSHOT } from '../../src/domain/templates';
+
 const TIMESTAMP = '2027-01-05T10:00:00.000Z';
 
 export const buildPet = (overrides) => ({
@@ -81,16 +83,7 @@ export const buildPacket = (overrides) => ({
   ...overrides,
 });
 
-export const buildSnapshot = (overrides) => ({
-  tags: [],
-  pets: [],
-  routines: [],
-  feedings: [],
-  medications: [],
-  accessNotes: [],
-  contacts: [],
-  ...overrides,
-});
+export const buildSnapshot = (overrides) => ({ ...EMPTY_SNAPSHOT, ...overrides });
 
 export const buildTemplate = (overrides) => ({
   id: 'template-1',

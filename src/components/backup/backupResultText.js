@@ -55,11 +55,19 @@ const listImportNotices = (result) => {
   ];
 };
 
+const listSalvageNotices = (result) => [
+  ...listImportNotices(result),
+  {
+    icon: 'pill',
+    message: 'Recovered packets are drafts. Check their doses, then mark them ready.',
+  },
+];
+
 const ACTIONS = {
   create: { title: 'Backup created', listNotices: listCreateNotices },
   restore: { title: 'Backup restored', listNotices: listRestoreNotices },
   import: { title: 'Import finished', listNotices: listImportNotices },
-  salvage: { title: 'Recovery finished', listNotices: listImportNotices },
+  salvage: { title: 'Recovery finished', listNotices: listSalvageNotices },
 };
 
 export const describeBackupResult = (result) => {

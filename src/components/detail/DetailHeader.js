@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { describeTripDates } from '../../domain/trip';
@@ -33,7 +33,7 @@ const DetailHeader = ({ packet, mainActions, menu, onEditTrip, children }) => {
       titleAccessory={isWide && tripSummary}
       actions={
         <>
-          {mainActions}
+          {mainActions && <View style={styles.mainActions}>{mainActions}</View>}
           {menu}
         </>
       }
@@ -52,9 +52,10 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     flexShrink: 1,
   },
+  mainActions: { marginTop: spacing.xs, marginBottom: spacing.sm },
   belowTitle: {
     marginLeft: MIN_TOUCH_SIZE + spacing.sm,
-    marginRight: MIN_TOUCH_SIZE,
+    marginRight: spacing.lg,
     marginTop: -2,
   },
 });

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import DetailHeader from './DetailHeader';
 import DetailPage from './DetailPage';
@@ -17,6 +16,7 @@ import ButtonRow from '../ButtonRow';
 import StandaloneExportSheet from '../export/StandaloneExportSheet';
 import PacketEditor from '../forms/PacketEditor';
 import Screen from '../Screen';
+import SplitView from '../SplitView';
 
 const PacketDetail = ({ packet }) => {
   const navigation = useNavigation();
@@ -77,32 +77,31 @@ const PacketDetail = ({ packet }) => {
     </DetailHeader>
   );
 
+  const sidebar = (
+    <SectionSidebar
+      packet={packet}
+      activeKey={activeKey}
+      target={pane.target}
+      onSelect={handleSelectSection}
+      onOpenEditor={handleOpenEditor}
+    />
+  );
+
   return (
     <Screen
       header={!isFormFullScreen && header}
       footer={!isWide && !pane.target && mainActions}
       isNested={isFormFullScreen}
     >
-      <View style={styles.split}>
-        {isWide && (
-          <SectionSidebar
-            packet={packet}
-            activeKey={activeKey}
-            target={pane.target}
-            onSelect={handleSelectSection}
-            onOpenEditor={handleOpenEditor}
-          />
+      <SplitView sidebar={isWide && sidebar}>
+        {pane.target ? (
+          <FormHostProvider host={formHost}>
+            <PacketEditor key={pane.key} packet={packet} target={pane.target} />
+          </FormHostProvider>
+        ) : (
+          <DetailPage packet={packet} onOpenEditor={handleOpenEditor} {...pageProps} />
         )}
-        <View style={styles.fill}>
-          {pane.target ? (
-            <FormHostProvider host={formHost}>
-              <PacketEditor key={pane.key} packet={packet} target={pane.target} />
-            </FormHostProvider>
-          ) : (
-            <DetailPage packet={packet} onOpenEditor={handleOpenEditor} {...pageProps} />
-          )}
-        </View>
-      </View>
+      </SplitView>
       {isExporting && (
         <StandaloneExportSheet
           packet={packet}
@@ -113,10 +112,5 @@ const PacketDetail = ({ packet }) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  split: { flex: 1, flexDirection: 'row' },
-  fill: { flex: 1 },
-});
 
 export default PacketDetail;

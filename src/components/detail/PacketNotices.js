@@ -3,6 +3,7 @@ import { buildPacketRow } from '../../domain/packetRow';
 import {
   describeMissingRequirements,
   isEditedSinceExport,
+  isPacketEmpty,
   isPastPacket,
 } from '../../domain/packetState';
 import { isActive } from '../../domain/status';
@@ -54,7 +55,7 @@ const PacketNotices = ({ packet, onOpenEditor }) => {
           onOpenEditor={onOpenEditor}
         />
       )}
-      <WarningsNotice packet={packet} onOpenEditor={onOpenEditor} />
+      {!isPacketEmpty(packet) && <WarningsNotice packet={packet} onOpenEditor={onOpenEditor} />}
       {isEditedSinceExport(packet) && (
         <Notice
           icon="update"

@@ -1,5 +1,4 @@
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import {
   countSectionItems,
@@ -19,52 +18,32 @@ import Touchable from '../Touchable';
 /** The left side of the split view. The section whose form is open (target) lists its items. */
 const SectionSidebar = ({ packet, activeKey, target, onSelect, onOpenEditor }) => {
   const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
   const selectedKey = target ? getTargetSectionKey(target) : activeKey;
 
-  return (
-    <View style={styles.sidebar}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-      >
-        {DETAIL_SECTION_KEYS.map((sectionKey) => {
-          const isSelected = sectionKey === selectedKey;
-          const isExpanded = isSelected && Boolean(target) && SECTION_KEYS.includes(sectionKey);
-          return (
-            <View key={sectionKey}>
-              <Touchable
-                style={[styles.row, isSelected && !isExpanded && styles.selectedRow]}
-                onPress={() => onSelect(sectionKey)}
-              >
-                <IconTile {...SECTION_ICONS[sectionKey]} />
-                <AppText variant="bodyStrong" style={styles.label}>
-                  {DETAIL_SECTION_LABELS[sectionKey]}
-                </AppText>
-                <AppText variant="small" color="secondaryText">
-                  {countSectionItems(packet, sectionKey)}
-                </AppText>
-              </Touchable>
-              {isExpanded && (
-                <SidebarItems packet={packet} target={target} onOpenEditor={onOpenEditor} />
-              )}
-            </View>
-          );
-        })}
-      </ScrollView>
-    </View>
-  );
+  return DETAIL_SECTION_KEYS.map((sectionKey) => {
+    const isSelected = sectionKey === selectedKey;
+    const isExpanded = isSelected && Boolean(target) && SECTION_KEYS.includes(sectionKey);
+    return (
+      <View key={sectionKey}>
+        <Touchable
+          style={[styles.row, isSelected && !isExpanded && styles.selectedRow]}
+          onPress={() => onSelect(sectionKey)}
+        >
+          <IconTile {...SECTION_ICONS[sectionKey]} />
+          <AppText variant="bodyStrong" style={styles.label}>
+            {DETAIL_SECTION_LABELS[sectionKey]}
+          </AppText>
+          <AppText variant="small" color="secondaryText">
+            {countSectionItems(packet, sectionKey)}
+          </AppText>
+        </Touchable>
+        {isExpanded && <SidebarItems packet={packet} target={target} onOpenEditor={onOpenEditor} />}
+      </View>
+    );
+  });
 };
 
 const createStyles = (colors) => ({
-  sidebar: {
-    width: '38%',
-    maxWidth: 340,
-    backgroundColor: colors.surface,
-    borderRightWidth: 1,
-    borderRightColor: colors.divider,
-  },
-  content: { padding: spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,34 +1,46 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listMissingHandoffTimes } from '../../domain/schedule';
 import { contentColumn, spacing } from '../../styles/theme';
 import { formatList } from '../../utils/text';
+import IconButton from '../IconButton';
 import Notice from '../Notice';
 
 const TIME_TEXTS = { departureTime: 'leave', returnTime: 'get back' };
 
 const HandoffTimesNotice = ({ packet, onOpenEditor }) => {
   const missingFields = useMemo(() => listMissingHandoffTimes(packet), [packet]);
-  if (missingFields.length === 0) {
+  const [isDismissed, setIsDismissed] = useState(false);
+  if (missingFields.length === 0 || isDismissed) {
     return null;
   }
 
   const timesText = formatList(missingFields.map((field) => TIME_TEXTS[field]));
   return (
-    <View style={styles.container}>
-      <Notice
-        icon="clock-alert-outline"
-        message={`Add when you ${timesText}, so no dose is given twice.`}
-        maxLines={3}
-        onPress={() => onOpenEditor({ form: 'trip' })}
-      />
+    <View style={styles.row}>
+      <View style={styles.notice}>
+        <Notice
+          icon="clock-alert-outline"
+          message={`Add when you ${timesText}, so no dose is given twice.`}
+          maxLines={3}
+          onPress={() => onOpenEditor({ form: 'trip' })}
+        />
+      </View>
+      <IconButton icon="close" size={20} label="Not now" onPress={() => setIsDismissed(true)} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: { ...contentColumn, padding: spacing.sm },
+  row: {
+    ...contentColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.sm,
+  },
+  notice: { flex: 1 },
 });
 
 export default HandoffTimesNotice;

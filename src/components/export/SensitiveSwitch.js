@@ -1,10 +1,10 @@
 import SwitchRow from '../SwitchRow';
 
-const SensitiveSwitch = ({ options, style }) => (
+const SensitiveSwitch = ({ options }) => (
   <SwitchRow
     label="Include sensitive access notes"
     value={options.includeSensitive}
-    style={style}
+    labelVariant="small"
     onChange={options.setIncludeSensitive}
   />
 );
