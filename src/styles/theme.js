@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 import { textVariants } from './fonts';
 
@@ -117,11 +117,13 @@ const mapPaperRoles = (colors) => ({
   },
 });
 
-const createTheme = (paperTheme, colors) => ({
-  ...paperTheme,
+// PaperProvider merges this into Paper's own theme. Importing MD3LightTheme here would bundle all
+// of Paper, because its Babel plugin has no path for that export.
+const createTheme = (colors, { dark }) => ({
+  dark,
   fonts: configureFonts({ config: { fontFamily: textVariants.body.fontFamily } }),
   colors: { ...mapPaperRoles(colors), ...colors },
 });
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors);
+export const lightTheme = createTheme(lightColors, { dark: false });
+export const darkTheme = createTheme(darkColors, { dark: true });
