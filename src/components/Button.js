@@ -29,7 +29,7 @@ const Button = ({ label, icon, variant = 'filled', isBusy = false, style, ...tou
     >
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} size={isText ? 18 : 20} color={color} />}
-      <AppText variant={isText ? 'smallStrong' : 'bodyStrong'} color={color} align="center">
+      <AppText variant={isText ? 'smallStrong' : 'bodyStrong'} color={color} isCentred>
         {label}
       </AppText>
     </Touchable>

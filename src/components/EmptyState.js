@@ -11,10 +11,10 @@ const EmptyState = ({ illustration, title, message, children }) => (
   <ScrollContent>
     <View style={styles.content}>
       <Illustration name={illustration} />
-      <Heading variant="headline" align="center" style={styles.title}>
+      <Heading variant="headline" isCentred style={styles.title}>
         {title}
       </Heading>
-      <AppText color="secondaryText" align="center" style={styles.message}>
+      <AppText color="secondaryText" isCentred style={styles.message}>
         {message}
       </AppText>
       {children}

@@ -1,7 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
-import { useAndroidBack } from './useAndroidBack';
 import { useIsWideLayout } from './useIsWideLayout';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
@@ -11,29 +10,30 @@ import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
  */
 export const useEditorPane = (packetId) => {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isWide = useIsWideLayout();
   const { setIsDirty, confirmDiscard } = useUnsavedChangesGuard();
-  // The key gives each opened form fresh state.
-  const [pane, setPane] = useState({ key: 0, target: null });
+  // { key, target } while a form is open. The key gives each opened form fresh state.
+  const [pane, setPane] = useState(null);
 
   /** Resolves to false if the owner chooses to keep the unsaved form. */
-  const replacePane = async (target) => {
-    const canReplace = await confirmDiscard();
-    if (canReplace) {
-      setPane(({ key }) => ({ key: key + 1, target }));
-    }
-    return canReplace;
-  };
+  const replacePane = useCallback(
+    async (target) => {
+      const canReplace = await confirmDiscard();
+      if (canReplace) {
+        setPane((previous) => target && { key: (previous?.key ?? 0) + 1, target });
+      }
+      return canReplace;
+    },
+    [confirmDiscard],
+  );
   const closePane = () => replacePane(null);
 
-  useAndroidBack(closePane, isFocused && Boolean(pane.target));
-
-  return {
-    pane,
-    closePane,
-    formHost: { isPane: isWide, setIsDirty, closeForm: closePane, replaceForm: replacePane },
-    openEditor: (target) =>
+  const openEditor = useCallback(
+    (target) =>
       isWide ? replacePane(target) : navigation.navigate('Editor', { packetId, target }),
-  };
+    [isWide, replacePane, navigation, packetId],
+  );
+
+  const formHost = { isPane: isWide, setIsDirty, closeForm: closePane, replaceForm: replacePane };
+  return { pane, formHost, openEditor, closePane };
 };

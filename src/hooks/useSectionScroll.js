@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { spacing } from '../styles/theme';
 
@@ -23,9 +23,9 @@ export const useSectionScroll = (sectionKeys) => {
   };
 
   /** Chooses the section at which the page opens the next time it mounts. */
-  const setInitialSection = (sectionKey) => {
+  const setInitialSection = useCallback((sectionKey) => {
     pendingKeyRef.current = sectionKey;
-  };
+  }, []);
 
   const handleSectionLayout = (sectionKey, { nativeEvent }) => {
     offsetsRef.current[sectionKey] = nativeEvent.layout.y;

@@ -1,9 +1,14 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-/** Returns the style sheet that createStyles(colors) describes for the current theme. */
+const styleSheetCaches = { light: new Map(), dark: new Map() };
+
+/** Returns the style sheet that createStyles(colors) describes. It is created once per theme. */
 export const useStyles = (createStyles) => {
-  const { colors } = useTheme();
-  return useMemo(() => StyleSheet.create(createStyles(colors)), [createStyles, colors]);
+  const { dark, colors } = useTheme();
+  const cache = styleSheetCaches[dark ? 'dark' : 'light'];
+  if (!cache.has(createStyles)) {
+    cache.set(createStyles, StyleSheet.create(createStyles(colors)));
+  }
+  return cache.get(createStyles);
 };

@@ -83,7 +83,7 @@ const SettingsScreen = ({ navigation }) => {
           title="Privacy"
           message="No data leaves your device unless you export. Petbrief has no account, no tracking and no cloud copy. Your packets live only on this device, so create a backup now and then."
         />
-        <AppText variant="caption" color="secondaryText" align="center">
+        <AppText variant="caption" color="secondaryText" isCentred>
           {`Petbrief ${appConfig.expo.version}`}
         </AppText>
       </ScrollContent>

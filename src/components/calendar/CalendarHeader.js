@@ -14,7 +14,7 @@ const CalendarHeader = ({ month, addMonth }) => {
     <View style={styles.header}>
       <View style={styles.row}>
         <IconButton icon="chevron-left" label="Previous month" onPress={() => addMonth(-1)} />
-        <AppText variant="bodyStrong" align="center" style={styles.cell}>
+        <AppText variant="bodyStrong" isCentred style={styles.cell}>
           {formatter.formatMonth(month.toString('yyyy-MM-dd'))}
         </AppText>
         <IconButton icon="chevron-right" label="Next month" onPress={() => addMonth(1)} />
@@ -25,7 +25,7 @@ const CalendarHeader = ({ month, addMonth }) => {
             key={weekday}
             variant="caption"
             color="secondaryText"
-            align="center"
+            isCentred
             maxFontSizeMultiplier={1.3}
             style={styles.cell}
           >

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 
 import AccessNoteRow from './AccessNoteRow';
 import ContactRow from './ContactRow';
@@ -63,4 +63,4 @@ const ItemSection = ({ packet, sectionKey, onOpenEditor }) => {
   );
 };
 
-export default ItemSection;
+export default memo(ItemSection);

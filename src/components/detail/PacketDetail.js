@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import DetailHeader from './DetailHeader';
 import DetailPage from './DetailPage';
+import EditorPane from './EditorPane';
 import PacketMenu from './PacketMenu';
 import SectionChips from './SectionChips';
 import { DETAIL_SECTION_KEYS, getTargetSectionKey } from './sections';
 import SectionSidebar from './SectionSidebar';
-import { FormHostProvider } from '../../context/FormHostContext';
 import { useEditorPane } from '../../hooks/useEditorPane';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useSectionScroll } from '../../hooks/useSectionScroll';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import StandaloneExportSheet from '../export/StandaloneExportSheet';
-import PacketEditor from '../forms/PacketEditor';
 import Screen from '../Screen';
 import SplitView from '../SplitView';
 
@@ -27,7 +26,7 @@ const PacketDetail = ({ packet }) => {
   const [isExporting, setIsExporting] = useState(false);
 
   // A form that opened in the pane fills the screen once the screen turns narrow.
-  const isFormFullScreen = Boolean(pane.target) && !isWide;
+  const isFormFullScreen = Boolean(pane) && !isWide;
 
   // An unsaved dose in the pane must not be mistaken for part of the summary.
   const runAfterPaneCloses = async (action) => {
@@ -39,17 +38,19 @@ const PacketDetail = ({ packet }) => {
     runAfterPaneCloses(() => navigation.navigate('Preview', { packetId: packet.id }));
   const handleExport = () => runAfterPaneCloses(() => setIsExporting(true));
 
-  const handleOpenEditor = (target) => {
-    if (isWide) {
-      setInitialSection(getTargetSectionKey(target));
-    }
-    openEditor(target);
-  };
+  // Stable, so that scrolling, which changes activeKey, renders no section again.
+  const handleOpenEditor = useCallback(
+    (target) => {
+      if (isWide) {
+        setInitialSection(getTargetSectionKey(target));
+      }
+      openEditor(target);
+    },
+    [isWide, setInitialSection, openEditor],
+  );
 
   const handleSelectSection = (sectionKey) =>
-    pane.target
-      ? runAfterPaneCloses(() => setInitialSection(sectionKey))
-      : scrollToSection(sectionKey);
+    pane ? runAfterPaneCloses(() => setInitialSection(sectionKey)) : scrollToSection(sectionKey);
 
   const mainActions = (
     <ButtonRow>
@@ -81,7 +82,7 @@ const PacketDetail = ({ packet }) => {
     <SectionSidebar
       packet={packet}
       activeKey={activeKey}
-      target={pane.target}
+      target={pane?.target}
       onSelect={handleSelectSection}
       onOpenEditor={handleOpenEditor}
     />
@@ -90,14 +91,12 @@ const PacketDetail = ({ packet }) => {
   return (
     <Screen
       header={!isFormFullScreen && header}
-      footer={!isWide && !pane.target && mainActions}
+      footer={!isWide && !pane && mainActions}
       isNested={isFormFullScreen}
     >
       <SplitView sidebar={isWide && sidebar}>
-        {pane.target ? (
-          <FormHostProvider host={formHost}>
-            <PacketEditor key={pane.key} packet={packet} target={pane.target} />
-          </FormHostProvider>
+        {pane ? (
+          <EditorPane key={pane.key} packet={packet} target={pane.target} formHost={formHost} />
         ) : (
           <DetailPage packet={packet} onOpenEditor={handleOpenEditor} {...pageProps} />
         )}

@@ -49,12 +49,7 @@ const LayoutPicker = ({ layout: selectedLayout, style, onChange }) => {
               <Icon name={LAYOUT_ICONS[layout]} color={color} />
               {isLocked && <ProBadge />}
             </View>
-            <AppText
-              variant="captionStrong"
-              color={color}
-              align="center"
-              maxFontSizeMultiplier={1.5}
-            >
+            <AppText variant="captionStrong" color={color} isCentred maxFontSizeMultiplier={1.5}>
               {LAYOUT_LABELS[layout]}
             </AppText>
           </Touchable>

@@ -39,7 +39,8 @@ const PacketGrid = ({ rows, notice, selection, onOpen }) => {
       numColumns={columnCount}
       renderItem={renderCard}
       initialNumToRender={8}
-      windowSize={7}
+      maxToRenderPerBatch={4}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
