@@ -38,7 +38,7 @@ const App = ({ services }) => {
   const {
     value: stores,
     error,
-    retry,
+    retryLoad,
   } = useAsyncValue(useCallback(() => openStores(services), [services]));
   const hasLaunched = Boolean((areFontsLoaded || fontError) && (stores || error));
 
@@ -64,7 +64,7 @@ const App = ({ services }) => {
               title="Petbrief couldn’t start"
               message="Your packets weren’t changed. If your storage is full, free up some space first."
               actionLabel="Try again"
-              onAction={retry}
+              onAction={retryLoad}
             />
           )}
         </PaperProvider>

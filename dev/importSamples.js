@@ -8,7 +8,7 @@ import { createStore } from '../src/storage/store';
  */
 export const importSamples = async ({ fileSystem, keyValueStore, crypto, clock }, archives) => {
   const store = createStore({ fileSystem, crypto });
-  await store.open();
+  await store.loadState();
   const { status, packetRows } = store.getState();
   if (status !== 'ready' || packetRows.length > 0) {
     return;

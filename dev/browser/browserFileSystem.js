@@ -10,7 +10,7 @@ const getParentPath = (path) => path.split('/').slice(0, -1).join('/');
 
 const readEntry = async (path) => (path === ROOT_PATH ? DIRECTORY : get(path, entryStore));
 
-const exists = async (path) => (await readEntry(path)) !== undefined;
+const hasPath = async (path) => (await readEntry(path)) !== undefined;
 
 const assertDirectory = async (path) => {
   if ((await readEntry(path)) !== DIRECTORY) {
@@ -46,7 +46,7 @@ const listSubtreePaths = async (path) => {
 };
 
 const createDirectory = async (path) => {
-  if (await exists(path)) {
+  if (await hasPath(path)) {
     await assertDirectory(path);
     return;
   }
@@ -54,11 +54,11 @@ const createDirectory = async (path) => {
   await set(path, DIRECTORY, entryStore);
 };
 
-const move = async (sourcePath, targetPath) => {
-  if (!(await exists(sourcePath))) {
+const movePath = async (sourcePath, targetPath) => {
+  if (!(await hasPath(sourcePath))) {
     throw new Error(`sourcePath "${sourcePath}" does not exist`);
   }
-  if (await exists(targetPath)) {
+  if (await hasPath(targetPath)) {
     throw new Error(`targetPath "${targetPath}" already exists`);
   }
   await assertDirectory(getParentPath(targetPath));
@@ -76,15 +76,15 @@ const move = async (sourcePath, targetPath) => {
 };
 
 export const browserFileSystem = {
-  exists,
+  hasPath,
   readBytes,
   createDirectory,
-  move,
+  movePath,
   readText: async (path) => new TextDecoder().decode(await readBytes(path)),
   readBase64: async (path) => (await readDataUrl(path)).split(',')[1],
   getSize: async (path) => (await readBytes(path)).length,
   getUri: readDataUrl,
-  remove: async (path) => delMany(await listSubtreePaths(path), entryStore),
+  removePath: async (path) => delMany(await listSubtreePaths(path), entryStore),
 
   writeBytes: async (path, bytes) => {
     await assertDirectory(getParentPath(path));

@@ -71,21 +71,21 @@ export const createFakeFileSystem = (initialEntries = [['', DIRECTORY]]) => {
   const handlers = {
     createDirectory,
     writeBytes,
-    exists: (path) => entries.has(path),
+    hasPath: (path) => entries.has(path),
     readText: (path) => Buffer.from(getFile(path)).toString('utf8'),
     readBytes: (path) => getFile(path).slice(),
     readBase64: (path) => Buffer.from(getFile(path)).toString('base64'),
     getSize: (path) => getFile(path).length,
     getFreeBytes: () => (isDiskFull ? 0 : FREE_BYTES),
     getUri: (path) => `file:///documents/${path}`,
-    remove: (path) => listSubtree(path).forEach((childPath) => entries.delete(childPath)),
+    removePath: (path) => listSubtree(path).forEach((childPath) => entries.delete(childPath)),
     listNames: (directoryPath) => {
       assertDirectory(directoryPath);
       return [...entries.keys()]
         .filter((path) => path !== '' && getParentPath(path) === directoryPath)
         .map((path) => path.split('/').at(-1));
     },
-    move: (sourcePath, targetPath) => {
+    movePath: (sourcePath, targetPath) => {
       assertRelativePath(targetPath);
       assertDirectory(getParentPath(targetPath));
       if (!entries.has(sourcePath) || entries.has(targetPath)) {
@@ -102,7 +102,7 @@ export const createFakeFileSystem = (initialEntries = [['', DIRECTORY]]) => {
 
   const partialHandlers = {
     writeBytes: (path, bytes) => writeBytes(path, takeFirstHalf(bytes)),
-    remove: (rootPath) => {
+    removePath: (rootPath) => {
       const filePaths = listFilePaths().filter((path) => path.startsWith(`${rootPath}/`));
       takeFirstHalf(filePaths).forEach((path) => entries.delete(path));
     },

@@ -16,7 +16,9 @@ test('a write needs its parent directory', async () => {
 test('a move does not replace its target', async () => {
   await fileSystem.writeBytes('other', BYTES);
 
-  await expect(fileSystem.move('other', 'existing')).rejects.toThrow('targetPath existing exists');
+  await expect(fileSystem.movePath('other', 'existing')).rejects.toThrow(
+    'targetPath existing exists',
+  );
 });
 
 test('a write to a full disk destroys the previous content', async () => {
@@ -37,7 +39,7 @@ test('a short write resolves with half of the bytes stored', async () => {
 test('no operation takes effect after a kill', async () => {
   fileSystem.injectFault({ type: 'kill', operationIndex: 0 });
 
-  await Promise.allSettled([fileSystem.exists('existing'), fileSystem.remove('existing')]);
+  await Promise.allSettled([fileSystem.hasPath('existing'), fileSystem.removePath('existing')]);
 
   expect(fileSystem.listFilePaths()).toEqual(['existing']);
 });

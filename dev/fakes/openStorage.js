@@ -17,7 +17,7 @@ export const openStorage = async (fileSystem = createFakeFileSystem()) => {
     crypto: nodeCrypto,
     clock: createFakeClock('2027-03-07T12:00:00.000Z'),
   };
-  await dependencies.store.open();
+  await dependencies.store.loadState();
 
   return {
     ...dependencies,

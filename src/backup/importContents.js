@@ -1,14 +1,13 @@
 import { mapWithProgress, scaleProgress } from './progress';
 import { writeContents } from './writeContents';
 import { regenerateItemIds } from '../domain/recordIds';
-import { deriveStatus, isActive } from '../domain/status';
+import { countActivePackets, deriveStatus, isActive } from '../domain/status';
 import { countAvailableSlots } from '../domain/tier';
-import { countActivePackets } from '../storage/packetRepository';
 
 /** Adds a backup's records as copies with new ids. Active packets past the limit are archived. */
 export const importContents = async (transaction, contents, { tier, crypto, reportProgress }) => {
   const { createUuid } = crypto;
-  const slotCount = countAvailableSlots(tier, countActivePackets(transaction));
+  const slotCount = countAvailableSlots(tier, countActivePackets(transaction.listRows('packets')));
   const excessPackets = new Set(contents.packets.filter(isActive).slice(slotCount));
 
   const templateIds = new Map(contents.templates.map(({ id }) => [id, createUuid()]));

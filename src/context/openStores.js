@@ -28,9 +28,9 @@ export const openStores = async (services) => {
   const [recoveredPetDraft] = await Promise.all([
     // An unreadable draft must not stop the launch.
     recoverPetDraft(petDraftStore, photoPicker).catch(() => null),
-    store.open(),
-    settingsStore.open(),
-    entitlementStore.open(),
+    store.loadState(),
+    settingsStore.loadState(),
+    entitlementStore.loadState(),
   ]);
 
   return {

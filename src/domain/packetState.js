@@ -1,11 +1,11 @@
-import { isActive } from './status';
+import { getMissingRequirements, isActive } from './status';
 import { hasTripEnded } from './trip';
 import { formatList } from '../utils/text';
 import { SECTION_KEYS } from '../validation/items';
 
 /** Returns what a draft lacks, such as 'a pet and a contact', or '' if it lacks nothing. */
-export const describeMissingRequirements = ({ pets, hasContact }) =>
-  formatList([pets.length === 0 && 'a pet', !hasContact && 'a contact'].filter(Boolean));
+export const describeMissingRequirements = (packet) =>
+  formatList(getMissingRequirements(packet).map((noun) => `a ${noun}`));
 
 export const isEditedSinceExport = ({ updatedAt, lastExportedAt }) =>
   Boolean(lastExportedAt) && Date.parse(updatedAt) > Date.parse(lastExportedAt);

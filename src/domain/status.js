@@ -1,9 +1,11 @@
 export const isActive = ({ status }) => status !== 'archived';
 
-/** Lists what a packet lacks to be ready. */
-export const getMissingRequirements = ({ pets, contacts }) => [
+export const countActivePackets = (packets) => packets.filter(isActive).length;
+
+/** Lists what a packet lacks to be ready. A packet's row has hasContact instead of contacts. */
+export const getMissingRequirements = ({ pets, contacts, hasContact = contacts.length > 0 }) => [
   ...(pets.length === 0 ? ['pet'] : []),
-  ...(contacts.length === 0 ? ['contact'] : []),
+  ...(hasContact ? [] : ['contact']),
 ];
 
 export const deriveStatus = (packet) => {

@@ -1,4 +1,5 @@
 import { redatePacket } from './redating';
+import { activatePacket } from './status';
 import { needsVetRenewal } from '../validation/packetForms';
 
 const resolveVetAuthorization = (packet, values) => {
@@ -20,8 +21,5 @@ export const applyTripValues = (packet, values) => ({
 });
 
 /** Starts a new trip from a past one: the packet is active again and not yet exported. */
-export const reusePacket = (packet, values) => ({
-  ...applyTripValues(packet, values),
-  status: 'draft',
-  lastExportedAt: undefined,
-});
+export const reusePacket = (packet, values) =>
+  activatePacket({ ...applyTripValues(packet, values), lastExportedAt: undefined });

@@ -6,7 +6,7 @@ import { groupByKey, sortByKey } from '../utils/collections';
 const getEndDate = ({ date, endsNextDay }) => (endsNextDay ? addCalendarDays(date, 1) : date);
 
 // A visit's bounds are 'yyyy-MM-ddTHH:mm' strings, which compare as text.
-export const getVisitStart = (visit) => `${visit.date}T${visit.start}`;
+const getVisitStart = (visit) => `${visit.date}T${visit.start}`;
 export const getVisitEnd = (visit) => `${getEndDate(visit)}T${visit.end}`;
 
 export const sortVisits = (visits) => sortByKey(visits, getVisitStart);

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /**
- * Resolves the memoised loadValue whenever it changes, or when retry is called. The previous value
+ * Resolves the memoised loadValue whenever it changes, or when retryLoad is called. The previous value
  * stays in place until the next one arrives.
  */
 export const useAsyncValue = (loadValue) => {
@@ -19,10 +19,10 @@ export const useAsyncValue = (loadValue) => {
     };
   }, [loadValue, attemptCount]);
 
-  const retry = () => {
+  const retryLoad = () => {
     setResult({});
     setAttemptCount(attemptCount + 1);
   };
 
-  return { ...result, retry };
+  return { ...result, retryLoad };
 };

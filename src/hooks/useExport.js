@@ -1,4 +1,3 @@
-import { strToU8 } from 'fflate';
 import { useState } from 'react';
 
 import { useLoadSummary } from './useLoadSummary';
@@ -7,6 +6,7 @@ import { useTask } from './useTask';
 import { useLocale } from '../context/LocaleContext';
 import { useServices } from '../context/ServicesContext';
 import { useStores } from '../context/StoresContext';
+import { encodeText } from '../storage/bytes';
 import {
   buildExportFileName,
   getPaperSize,
@@ -38,7 +38,7 @@ export const useExport = (packet, { layout, includeSensitive }) => {
       const pdf = await printing.createPdf({ html, paperSize: getPaperSize(regionCode) });
       await sharing.sharePdf({ pdf, fileName: buildExportFileName(packet, 'pdf'), anchor });
     } else if (format === 'textFile') {
-      const bytes = strToU8(renderSummaryText(summary, layout));
+      const bytes = encodeText(renderSummaryText(summary, layout));
       const fileName = buildExportFileName(packet, 'txt');
       await sharing.shareFile({ bytes, fileName, mimeType: 'text/plain', anchor });
     } else {

@@ -14,8 +14,8 @@ export const usePacket = (packetId) => {
     setRow(currentRow);
   }
 
-  const { value, error, retry } = useAsyncValue(
+  const { value, error, retryLoad } = useAsyncValue(
     useCallback(() => store.readPacket(row.id), [store, row]),
   );
-  return { packet: value, row, error, retry };
+  return { packet: value, row, error, retryLoad };
 };

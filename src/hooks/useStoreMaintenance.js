@@ -8,7 +8,7 @@ export const useStoreMaintenance = ({ cache }, { store, entitlementStore }) => {
 
   useEffect(() => {
     if (isAppActive) {
-      entitlementStore.refresh();
+      entitlementStore.refreshState();
     }
   }, [isAppActive, entitlementStore]);
 

@@ -1,6 +1,6 @@
 import { usePrompts } from '../context/PromptContext';
 import { useStores } from '../context/StoresContext';
-import { isActive } from '../domain/status';
+import { countActivePackets } from '../domain/status';
 import { canActivatePackets, canUseFeature } from '../domain/tier';
 
 /**
@@ -25,7 +25,7 @@ export const useTierGate = () => {
     requestAccess(() => canUseFeature(getTier(), feature), { feature });
 
   const requestActiveSlots = (addedCount) => {
-    const activeCount = store.getState().packetRows.filter(isActive).length;
+    const activeCount = countActivePackets(store.getState().packetRows);
     return requestAccess(() => canActivatePackets({ tier: getTier(), activeCount, addedCount }), {
       activeCount,
       addedCount,

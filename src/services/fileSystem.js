@@ -9,7 +9,7 @@ const getDirectory = (path) => new Directory(Paths.document, path);
 const findEntry = (path) => [getFile(path), getDirectory(path)].find((entry) => entry.exists);
 
 export const fileSystem = {
-  exists: async (path) => findEntry(path) !== undefined,
+  hasPath: async (path) => findEntry(path) !== undefined,
   readText: async (path) => getFile(path).text(),
   readBytes: async (path) => getFile(path).bytes(),
   readBase64: async (path) => getFile(path).base64(),
@@ -35,7 +35,7 @@ export const fileSystem = {
   createDirectory: async (path) =>
     getDirectory(path).create({ intermediates: true, idempotent: true }),
 
-  move: async (sourcePath, targetPath) => {
+  movePath: async (sourcePath, targetPath) => {
     const source = findEntry(sourcePath);
     if (!source) {
       throw new Error(`sourcePath "${sourcePath}" does not exist`);
@@ -47,5 +47,5 @@ export const fileSystem = {
     await source.move(source instanceof File ? getFile(targetPath) : getDirectory(targetPath));
   },
 
-  remove: async (path) => findEntry(path)?.delete(),
+  removePath: async (path) => findEntry(path)?.delete(),
 };

@@ -13,8 +13,8 @@ test.each([
   ['store/index.json', true],
   ['store', true],
   ['missing', false],
-])('exists(%j) is %s', async (path, expected) => {
-  expect(await fileSystem.exists(path)).toBe(expected);
+])('hasPath(%j) is %s', async (path, expected) => {
+  expect(await fileSystem.hasPath(path)).toBe(expected);
 });
 
 test.each([
@@ -72,7 +72,7 @@ test('keeps the content of a directory that is created again', async () => {
 });
 
 test('moves a file', async () => {
-  await fileSystem.move('store/index.json', 'store/index.2.json');
+  await fileSystem.movePath('store/index.json', 'store/index.2.json');
 
   expect(await fileSystem.listNames('store')).toEqual(['index.2.json']);
 });
@@ -81,7 +81,7 @@ test('moves a file', async () => {
 test('moves a directory to a Directory target', async () => {
   const move = jest.spyOn(Directory.prototype, 'move').mockResolvedValue();
 
-  await fileSystem.move('store', 'previous');
+  await fileSystem.movePath('store', 'previous');
 
   expect(move.mock.calls).toStrictEqual([[new Directory('file:///mock/document/previous')]]);
 });
@@ -89,25 +89,25 @@ test('moves a directory to a Directory target', async () => {
 test('refuses to move a directory onto an existing directory', async () => {
   await fileSystem.createDirectory('staging');
 
-  await expect(fileSystem.move('staging', 'store')).rejects.toThrow(
+  await expect(fileSystem.movePath('staging', 'store')).rejects.toThrow(
     'targetPath "store" already exists',
   );
 });
 
 test('refuses to move a missing path', async () => {
-  await expect(fileSystem.move('missing', 'target')).rejects.toThrow(
+  await expect(fileSystem.movePath('missing', 'target')).rejects.toThrow(
     'sourcePath "missing" does not exist',
   );
 });
 
-test.each(['store/index.json', 'store'])('remove(%j) deletes the file', async (path) => {
-  await fileSystem.remove(path);
+test.each(['store/index.json', 'store'])('removePath(%j) deletes the file', async (path) => {
+  await fileSystem.removePath(path);
 
-  expect(await fileSystem.exists('store/index.json')).toBe(false);
+  expect(await fileSystem.hasPath('store/index.json')).toBe(false);
 });
 
 test('ignores the removal of a missing path', async () => {
-  await expect(fileSystem.remove('missing')).resolves.toBeUndefined();
+  await expect(fileSystem.removePath('missing')).resolves.toBeUndefined();
 });
 
 test('reports the free space', async () => {

@@ -27,18 +27,21 @@ export const openDirectory = (fileSystem, directoryPath) => {
     path: directoryPath,
     listNames,
     listPrimaryPaths,
-    exists: (path) => fileSystem.exists(resolvePath(path)),
+    hasPath: (path) => fileSystem.hasPath(resolvePath(path)),
     readText: (path) => fileSystem.readText(resolvePath(path)),
     readBytes: (path) => fileSystem.readBytes(resolvePath(path)),
     readBase64: (path) => fileSystem.readBase64(resolvePath(path)),
     getUri: (path) => fileSystem.getUri(resolvePath(path)),
-    remove: (path) => fileSystem.remove(resolvePath(path)),
+    removePath: (path) => fileSystem.removePath(resolvePath(path)),
     writeBytes: (path, bytes) =>
       runWrite(fileSystem, () => writeVerifiedBytes(path, bytes), bytes.length),
     createSubdirectory: (name) =>
       runWrite(fileSystem, () => fileSystem.createDirectory(resolvePath(name))),
     renameFile: (sourcePath, targetPath) =>
-      runWrite(fileSystem, () => fileSystem.move(resolvePath(sourcePath), resolvePath(targetPath))),
-    moveTo: (targetPath) => runWrite(fileSystem, () => fileSystem.move(directoryPath, targetPath)),
+      runWrite(fileSystem, () =>
+        fileSystem.movePath(resolvePath(sourcePath), resolvePath(targetPath)),
+      ),
+    moveTo: (targetPath) =>
+      runWrite(fileSystem, () => fileSystem.movePath(directoryPath, targetPath)),
   };
 };

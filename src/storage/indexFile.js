@@ -68,7 +68,7 @@ export const commitPendingIndex = async (directory, generation) => {
 
 export const ensureIndexReplica = async (directory, generation) => {
   const indexName = getIndexName(generation);
-  if (!(await directory.exists(getReplicaPath(indexName)))) {
+  if (!(await directory.hasPath(getReplicaPath(indexName)))) {
     await directory.writeBytes(getReplicaPath(indexName), await directory.readBytes(indexName));
   }
 };

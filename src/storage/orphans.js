@@ -17,7 +17,7 @@ export const deleteUnreferencedFiles = async (directory, index, paths) => {
     row.pets.forEach(({ photoPath }) => unreferencedPaths.delete(photoPath));
   }
   for (const path of [...unreferencedPaths].flatMap(listCopyPaths)) {
-    await directory.remove(path);
+    await directory.removePath(path);
   }
 };
 

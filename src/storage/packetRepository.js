@@ -1,16 +1,17 @@
 import { duplicatePacket } from '../domain/duplication';
 import { upsertItems } from '../domain/items';
-import { activatePacket, applyDerivedStatus, isActive } from '../domain/status';
+import { activatePacket, applyDerivedStatus, countActivePackets, isActive } from '../domain/status';
 import { createPacketFromSnapshot, EMPTY_SNAPSHOT } from '../domain/templates';
 import { assertCanActivatePackets, assertCanUseFeature } from '../domain/tier';
 import { removeDuplicates } from '../utils/collections';
 import { packetSchema } from '../validation/packet';
 
-export const countActivePackets = (transaction) =>
-  transaction.listRows('packets').filter(isActive).length;
-
 const assertWithinActiveLimit = (transaction, tier, addedCount) =>
-  assertCanActivatePackets({ tier, activeCount: countActivePackets(transaction), addedCount });
+  assertCanActivatePackets({
+    tier,
+    activeCount: countActivePackets(transaction.listRows('packets')),
+    addedCount,
+  });
 
 const readPackets = (transaction, ids) =>
   Promise.all(removeDuplicates(ids).map((id) => transaction.readRecord('packets', id)));

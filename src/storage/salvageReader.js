@@ -7,7 +7,7 @@ import { groupByKey, sortByKey } from '../utils/collections';
 export const createSalvageReader = (context) => ({
   /** Returns one array per record: the paths of its revisions, latest first. */
   listRevisionPaths: async (collection) => {
-    if (!(await context.directory.exists(collection))) {
+    if (!(await context.directory.hasPath(collection))) {
       return [];
     }
     const paths = (await context.directory.listPrimaryPaths(collection)).filter(isRecordPath);

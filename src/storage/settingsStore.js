@@ -23,7 +23,7 @@ export const createSettingsStore = ({ keyValueStore }) => {
   return {
     getState,
     subscribe,
-    open: () => enqueueTask(async () => setState(await readSettings())),
+    loadState: () => enqueueTask(async () => setState(await readSettings())),
     updateSettings: (changes) =>
       enqueueTask(async () => {
         const settings = storedSettingsSchema.parse({ ...getState(), ...changes });

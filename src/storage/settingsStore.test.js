@@ -7,7 +7,7 @@ let keyValueStore;
 
 const openSettings = async () => {
   const settingsStore = createSettingsStore({ keyValueStore });
-  await settingsStore.open();
+  await settingsStore.loadState();
   return settingsStore;
 };
 

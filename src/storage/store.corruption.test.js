@@ -91,7 +91,7 @@ describe('the index', () => {
   });
 
   test('is read from its replica if it is missing', async () => {
-    await fileSystem.remove('data/store.1/index.3.json');
+    await fileSystem.removePath('data/store.1/index.3.json');
 
     expect(listTitles(await openStorage(fileSystem))).toEqual(['Weekend']);
   });
@@ -105,7 +105,7 @@ describe('the index', () => {
   });
 
   test('is not mistaken for a fresh install if both copies are missing', async () => {
-    await Promise.all(findFiles(fileSystem, /index/).map((path) => fileSystem.remove(path)));
+    await Promise.all(findFiles(fileSystem, /index/).map((path) => fileSystem.removePath(path)));
 
     expect(await getStatusAfterRestart(fileSystem)).toBe('unreadable');
   });

@@ -48,7 +48,7 @@ export const createStore = ({ fileSystem, crypto }) => {
     }
   };
 
-  const open = async () => {
+  const loadState = async () => {
     try {
       directory = await findCurrentDirectory(fileSystem);
       publishIndex(
@@ -121,7 +121,7 @@ export const createStore = ({ fileSystem, crypto }) => {
     getState,
     subscribe,
     /** Reads the index and writes nothing. A failure sets the status 'unreadable'. */
-    open: () => enqueueTask(open),
+    loadState: () => enqueueTask(loadState),
     deleteOrphans: () => enqueueTask(deleteOrphans).catch(ignoreCleanupError),
     /** Runs read(reader) with no commit in between its reads. */
     runRead,

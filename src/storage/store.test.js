@@ -148,7 +148,7 @@ describe('deleteOrphans', () => {
 
   test('adds the replica of an index whose commit was interrupted', async () => {
     const { fileSystem, store } = await openStorageWithPacket();
-    await fileSystem.remove('data/store.1/index.3.replica.json');
+    await fileSystem.removePath('data/store.1/index.3.replica.json');
 
     await store.deleteOrphans();
 

@@ -10,7 +10,7 @@ import {
 } from './paths';
 
 export const listStoreNumbers = async (fileSystem) =>
-  (await fileSystem.exists(ROOT_DIRECTORY))
+  (await fileSystem.hasPath(ROOT_DIRECTORY))
     ? parseStoreNumbers(await fileSystem.listNames(ROOT_DIRECTORY))
     : [];
 
@@ -22,7 +22,7 @@ export const findCurrentDirectory = async (fileSystem) => {
     : undefined;
 };
 
-export const deleteStagingDirectory = (fileSystem) => fileSystem.remove(STAGING_DIRECTORY);
+export const deleteStagingDirectory = (fileSystem) => fileSystem.removePath(STAGING_DIRECTORY);
 
 export const createStagingDirectory = async (fileSystem) => {
   await deleteStagingDirectory(fileSystem);
@@ -45,7 +45,7 @@ export const deleteSupersededDirectories = async (fileSystem, { retainedStoreNum
   const currentNumber = Math.max(...storeNumbers);
   for (const storeNumber of storeNumbers) {
     if (storeNumber < currentNumber && !retainedStoreNumbers.includes(storeNumber)) {
-      await fileSystem.remove(getStoreDirectory(storeNumber));
+      await fileSystem.removePath(getStoreDirectory(storeNumber));
     }
   }
 };

@@ -35,7 +35,7 @@ const tagsSchema = z
   .array(createRequiredTextSchema(MAX_SINGLE_LINE_LENGTH, 'Enter a tag.'), 'Enter a list of tags.')
   .max(MAX_TAGS_PER_PACKET, `Use ${MAX_TAGS_PER_PACKET} tags or fewer.`);
 
-export const vetAuthorizationSchema = z.object({
+const vetAuthorizationSchema = z.object({
   ownerName: optionalLineSchema,
   sitterName: optionalLineSchema,
   spendingLimit: optionalLineSchema,

@@ -14,7 +14,7 @@ export const BILLING_REQUEST_METHODS = [
 /** Opens another store over the same services, as a restart does. It has not refreshed yet. */
 export const openEntitlementStore = async (services) => {
   const entitlements = createEntitlementStore(services);
-  await entitlements.open();
+  await entitlements.loadState();
   return entitlements;
 };
 
@@ -30,7 +30,7 @@ export const setUpEntitlements = async (...productIds) => {
   };
   const entitlements = await openEntitlementStore(services);
   for (const productId of productIds) {
-    await entitlements.purchase(productId);
+    await entitlements.purchaseProduct(productId);
   }
   return { ...services, services, entitlements };
 };

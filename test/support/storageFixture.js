@@ -73,7 +73,7 @@ export const corruptPacket = ({ store, fileSystem }, packetId) => {
 
 /** Runs task while no file can be deleted, so that superseded files stay behind. */
 export const runWithoutCleanup = async (fileSystem, task) => {
-  const removeSpy = jest.spyOn(fileSystem, 'remove').mockRejectedValue(new Error('I/O error'));
+  const removeSpy = jest.spyOn(fileSystem, 'removePath').mockRejectedValue(new Error('I/O error'));
   const result = await task();
   removeSpy.mockRestore();
   return result;

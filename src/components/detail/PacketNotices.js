@@ -1,5 +1,4 @@
 import { useLocale } from '../../context/LocaleContext';
-import { buildPacketRow } from '../../domain/packetRow';
 import {
   describeMissingRequirements,
   isEditedSinceExport,
@@ -12,7 +11,7 @@ import Notice from '../Notice';
 import WarningsNotice from '../packets/WarningsNotice';
 
 const DraftNotice = ({ packet, onMarkReady, onOpenEditor }) => {
-  const missingText = describeMissingRequirements(buildPacketRow(packet));
+  const missingText = describeMissingRequirements(packet);
   if (!missingText) {
     return (
       <Notice

@@ -19,7 +19,7 @@ const SummaryView = ({ packet, options: { layout, includeSensitive }, onOpenEdit
   const {
     value: html,
     error,
-    retry,
+    retryLoad,
   } = useAsyncValue(
     useCallback(async () => renderSummaryHtml(await loadSummary(), layout), [loadSummary, layout]),
   );
@@ -53,7 +53,7 @@ const SummaryView = ({ packet, options: { layout, includeSensitive }, onOpenEdit
         title="Couldn’t show the preview"
         message="Your packet wasn’t changed."
       >
-        <Button label="Try again" onPress={retry} />
+        <Button label="Try again" onPress={retryLoad} />
       </EmptyState>
     );
   }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useEntitlement, usePacketRows } from '../../context/StoresContext';
-import { isActive } from '../../domain/status';
+import { countActivePackets } from '../../domain/status';
 import { getActiveLimit } from '../../domain/tier';
 import { useStyles } from '../../hooks/useStyles';
 import { radii, spacing } from '../../styles/theme';
@@ -18,7 +18,7 @@ const listSegmentFractions = (activeCount, limit) =>
 const ActiveMeter = () => {
   const styles = useStyles(createStyles);
   const limit = getActiveLimit(useEntitlement().tier);
-  const activeCount = usePacketRows().filter(isActive).length;
+  const activeCount = countActivePackets(usePacketRows());
 
   return (
     <View style={styles.meter}>

@@ -11,7 +11,7 @@ import ScreenHeader from '../ScreenHeader';
 /** Renders children(packet) once the packet is read, and a loading or error screen until then. */
 const PacketLoader = ({ packetId, children }) => {
   const navigation = useNavigation();
-  const { packet, row, error, retry } = usePacket(packetId);
+  const { packet, row, error, retryLoad } = usePacket(packetId);
   const { deletePackets } = usePacketActions([row]);
 
   if (packet) {
@@ -27,7 +27,7 @@ const PacketLoader = ({ packetId, children }) => {
           message="Its file is damaged. Your other packets are fine. If you have a backup, import it to get this one back."
         >
           <Button label="Backup & Restore" onPress={() => navigation.replace('Backup')} />
-          <Button label="Try again" variant="text" onPress={retry} />
+          <Button label="Try again" variant="text" onPress={retryLoad} />
           <Button
             label="Delete this packet"
             variant="text"

@@ -22,7 +22,7 @@ const getStoreErrorMessage = () => OUTCOME_NOTICES.unavailable.title;
 const OfferSheet = ({ reason, onClose }) => {
   const { entitlementStore } = useStores();
   const entitlement = useEntitlement();
-  const { value: allProducts, error, retry } = useAsyncValue(entitlementStore.loadProducts);
+  const { value: allProducts, error, retryLoad } = useAsyncValue(entitlementStore.loadProducts);
   const { runTask, isRunning } = useTask(getStoreErrorMessage);
   const [chosenId, setChosenId] = useState(PRODUCT_IDS.yearly);
   const [outcome, setOutcome] = useState(null);
@@ -41,7 +41,7 @@ const OfferSheet = ({ reason, onClose }) => {
 
   const handleRetry = () => {
     setOutcome(null);
-    retry();
+    retryLoad();
   };
 
   // Buy scrolls with the prices, so that nobody can press it without having seen them.
@@ -64,7 +64,7 @@ const OfferSheet = ({ reason, onClose }) => {
             label="Buy"
             disabled={!selectedProduct}
             isBusy={isRunning}
-            onPress={() => runStoreCall(() => entitlementStore.purchase(selectedProduct.id))}
+            onPress={() => runStoreCall(() => entitlementStore.purchaseProduct(selectedProduct.id))}
           />
         )}
         <View style={styles.links}>

@@ -6,10 +6,10 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 
-const PERIODS = {
-  month: { name: 'Monthly', terms: 'Renews every month' },
-  year: { name: 'Yearly', terms: 'Renews every year' },
-  lifetime: { name: 'Lifetime', terms: 'Pay once' },
+const PERIOD_TERMS = {
+  month: 'Renews every month',
+  year: 'Renews every year',
+  lifetime: 'Pay once',
 };
 
 const describeRenewal = ({ period, priceString }) =>
@@ -23,15 +23,15 @@ const ProductList = ({ products, selectedProduct, onSelect }) => {
   return (
     <>
       <View role="radiogroup" aria-label="Plan" style={styles.list}>
-        {products.map(({ id, period, priceString }) => {
-          const { name, terms } = PERIODS[period];
+        {products.map(({ id, title, period, priceString }) => {
+          const terms = PERIOD_TERMS[period];
           const isSelected = id === selectedProduct.id;
           return (
             <Touchable
               key={id}
               role="radio"
               aria-checked={isSelected}
-              aria-label={`${name}, ${priceString}, ${terms}`}
+              aria-label={`${title}, ${priceString}, ${terms}`}
               style={[styles.product, isSelected && styles.selectedProduct]}
               onPress={() => onSelect(id)}
             >
@@ -42,7 +42,7 @@ const ProductList = ({ products, selectedProduct, onSelect }) => {
               />
               <View style={styles.description}>
                 <View style={styles.names}>
-                  <AppText variant="bodyStrong">{name}</AppText>
+                  <AppText variant="bodyStrong">{title}</AppText>
                   <AppText variant="caption" color="secondaryText">
                     {terms}
                   </AppText>

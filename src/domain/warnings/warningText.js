@@ -1,9 +1,9 @@
 import { describeDateRuns, groupConsecutiveDates } from '../dateText';
+import { getPetName } from '../items';
 
 const MAX_LISTED_DATE_RUNS = 4;
 
-export const getPetPossessive = (packet, { petId }) =>
-  `${packet.pets.find(({ id }) => id === petId).name}’s`;
+export const getPetPossessive = (packet, { petId }) => `${getPetName(packet, petId)}’s`;
 
 /** Completes a sentence with a short list of dates. */
 export const appendDates = (clause, packet, dates, formatter) => {

@@ -25,7 +25,7 @@ test('caches tier, source, expiresAt and lastVerifiedAt', async () => {
 test('keeps a lapse across a restart', async () => {
   const { entitlements, services, billing } = await setUpEntitlements(PRODUCT_IDS.yearly);
   billing.setMode('expired');
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   const restartedEntitlements = await openEntitlementStore(services);
 
@@ -50,7 +50,7 @@ test('recovers a purchase from the store after the cache is corrupted', async ()
   await keyValueStore.setItem(ENTITLEMENT_KEY, '{');
   const entitlements = await openEntitlementStore(services);
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   expect(entitlements.getState().source).toBe('lifetime');
 });
@@ -61,7 +61,7 @@ test('does not overwrite the cache offline after a failed read', async () => {
   jest.spyOn(keyValueStore, 'getItem').mockRejectedValueOnce(new Error('Database is locked'));
   const entitlements = await openEntitlementStore(services);
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   expect((await openEntitlementStore(services)).getState().source).toBe('lifetime');
 });
@@ -70,7 +70,7 @@ test('unlocks a purchase when the cache write fails', async () => {
   const { entitlements, keyValueStore } = await setUpEntitlements();
   jest.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('Disk is full'));
 
-  const outcome = await entitlements.purchase(PRODUCT_IDS.lifetime);
+  const outcome = await entitlements.purchaseProduct(PRODUCT_IDS.lifetime);
 
   expect([outcome, entitlements.getState().tier]).toEqual(['purchased', 'pro']);
 });
@@ -78,11 +78,11 @@ test('unlocks a purchase when the cache write fails', async () => {
 test('retries a failed cache write on an offline refresh', async () => {
   const { entitlements, services, keyValueStore, billing } = await setUpEntitlements();
   const setItem = jest.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('Disk is full'));
-  await entitlements.purchase(PRODUCT_IDS.lifetime);
+  await entitlements.purchaseProduct(PRODUCT_IDS.lifetime);
   setItem.mockRestore();
   billing.setMode('offline');
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   expect((await openEntitlementStore(services)).getState().source).toBe('lifetime');
 });

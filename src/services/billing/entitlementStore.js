@@ -58,7 +58,7 @@ export const createEntitlementStore = ({ billing, keyValueStore, network, clock 
   const verifyEntitlement = () =>
     synchronizeGrants(() => queryStore(() => billing.getEntitlements()));
 
-  const refresh = async () => {
+  const refreshState = async () => {
     updateState();
     if (!isCacheCurrent) {
       await writeCache();
@@ -70,11 +70,11 @@ export const createEntitlementStore = ({ billing, keyValueStore, network, clock 
     }
   };
 
-  const open = async () => {
+  const loadState = async () => {
     entitlement = await readCachedEntitlement(keyValueStore);
     updateState();
     unsubscribeFromBilling?.();
-    unsubscribeFromBilling = billing.addPurchaseListener(refresh);
+    unsubscribeFromBilling = billing.addPurchaseListener(refreshState);
   };
 
   const loadProducts = async () => {
@@ -100,7 +100,7 @@ export const createEntitlementStore = ({ billing, keyValueStore, network, clock 
   };
 
   /** Resolves to 'purchased' or a BillingError code. Concurrent calls share one payment sheet. */
-  const purchase = (productId) => {
+  const purchaseProduct = (productId) => {
     purchaseInProgress ??= runPurchase(productId).finally(() => {
       purchaseInProgress = undefined;
     });
@@ -122,12 +122,12 @@ export const createEntitlementStore = ({ billing, keyValueStore, network, clock 
   const openManageSubscription = () => billing.openManageSubscription();
 
   return {
-    open,
+    loadState,
     getState,
     subscribe,
-    refresh,
+    refreshState,
     loadProducts,
-    purchase,
+    purchaseProduct,
     restorePurchases,
     openManageSubscription,
   };

@@ -46,7 +46,7 @@ describe('purchase', () => {
   test.each(['monthly', 'yearly', 'lifetime'])('unlocks the paid tier with %s', async (source) => {
     const { entitlements } = await setUpEntitlements();
 
-    expect(await entitlements.purchase(PRODUCT_IDS[source])).toBe('purchased');
+    expect(await entitlements.purchaseProduct(PRODUCT_IDS[source])).toBe('purchased');
     expect(entitlements.getState()).toMatchObject({ tier: 'pro', source });
   });
 
@@ -58,7 +58,7 @@ describe('purchase', () => {
     const { entitlements, billing } = await setUpEntitlements();
     billing.setMode(mode);
 
-    expect(await entitlements.purchase(PRODUCT_IDS.yearly)).toBe(expectedOutcome);
+    expect(await entitlements.purchaseProduct(PRODUCT_IDS.yearly)).toBe(expectedOutcome);
     expect(entitlements.getState().tier).toBe('free');
   });
 
@@ -67,7 +67,7 @@ describe('purchase', () => {
     jest.spyOn(billing, 'purchase');
     billing.setMode('delay');
 
-    const outcome = entitlements.purchase(PRODUCT_IDS.yearly);
+    const outcome = entitlements.purchaseProduct(PRODUCT_IDS.yearly);
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(await outcome).toBe('unavailable');
@@ -78,7 +78,7 @@ describe('purchase', () => {
     const { entitlements, billing } = await setUpEntitlements();
     delayNextResult(billing, 'purchase', { result: { source: 'lifetime' }, delayMs: 60_000 });
 
-    const outcome = entitlements.purchase(PRODUCT_IDS.lifetime);
+    const outcome = entitlements.purchaseProduct(PRODUCT_IDS.lifetime);
     await jest.advanceTimersByTimeAsync(60_000);
 
     expect(await outcome).toBe('purchased');
@@ -90,13 +90,13 @@ describe('purchase', () => {
     const nativeError = Object.assign(new Error('Rejected'), { code: 'ERR_UNEXPECTED' });
     jest.spyOn(billing, 'purchase').mockRejectedValue(nativeError);
 
-    expect(await entitlements.purchase(PRODUCT_IDS.yearly)).toBe('unavailable');
+    expect(await entitlements.purchaseProduct(PRODUCT_IDS.yearly)).toBe('unavailable');
   });
 
   test('unlocks when a pending purchase is confirmed while the app is open', async () => {
     const { entitlements, billing } = await setUpEntitlements();
     billing.setMode('pending');
-    await entitlements.purchase(PRODUCT_IDS.yearly);
+    await entitlements.purchaseProduct(PRODUCT_IDS.yearly);
 
     billing.setMode('succeed');
     await jest.runAllTimersAsync();
@@ -109,8 +109,8 @@ describe('purchase', () => {
     jest.spyOn(billing, 'purchase');
 
     await Promise.all([
-      entitlements.purchase(PRODUCT_IDS.yearly),
-      entitlements.purchase(PRODUCT_IDS.yearly),
+      entitlements.purchaseProduct(PRODUCT_IDS.yearly),
+      entitlements.purchaseProduct(PRODUCT_IDS.yearly),
     ]);
 
     expect(billing.purchase).toHaveBeenCalledTimes(1);
@@ -125,7 +125,7 @@ describe('purchase', () => {
     await billing.purchase(PRODUCT_IDS[ownedSource]);
     jest.spyOn(billing, 'purchase');
 
-    await entitlements.purchase(PRODUCT_IDS[source]);
+    await entitlements.purchaseProduct(PRODUCT_IDS[source]);
 
     expect(billing.purchase).not.toHaveBeenCalled();
     expect(entitlements.getState().source).toBe(ownedSource);
@@ -134,7 +134,7 @@ describe('purchase', () => {
   test('sells lifetime to a subscriber, whose subscription continues', async () => {
     const { entitlements } = await setUpEntitlements(PRODUCT_IDS.monthly);
 
-    await entitlements.purchase(PRODUCT_IDS.lifetime);
+    await entitlements.purchaseProduct(PRODUCT_IDS.lifetime);
 
     expect(entitlements.getState()).toMatchObject({ source: 'lifetime', hasSubscription: true });
   });
@@ -143,7 +143,7 @@ describe('purchase', () => {
     const { entitlements, billing } = await setUpEntitlements(PRODUCT_IDS.yearly);
     billing.setMode('expired');
 
-    await entitlements.purchase(PRODUCT_IDS.monthly);
+    await entitlements.purchaseProduct(PRODUCT_IDS.monthly);
 
     expect(entitlements.getState().source).toBe('monthly');
   });

@@ -14,11 +14,11 @@ test.each([
   const { entitlements, billing, clock, network } = await setUpEntitlements();
   const grant = { source: 'monthly', expiresAt: '2027-04-01T12:00:00.000Z' };
   jest.spyOn(billing, 'purchase').mockResolvedValue(grant);
-  await entitlements.purchase(PRODUCT_IDS.monthly);
+  await entitlements.purchaseProduct(PRODUCT_IDS.monthly);
   network.isConnected.mockResolvedValue(false);
   clock.setNow(now);
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   expect(entitlements.getState().tier).toBe(expectedTier);
 });
@@ -28,7 +28,7 @@ test('finds a renewal at launch', async () => {
   clock.setNow('2027-05-20T12:00:00Z');
   const entitlements = await openEntitlementStore(services);
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   expect(entitlements.getState()).toMatchObject({ tier: 'pro', source: 'monthly' });
 });
@@ -37,7 +37,7 @@ test('ends a subscription that the store no longer lists', async () => {
   const { entitlements, billing } = await setUpEntitlements(PRODUCT_IDS.yearly);
   billing.setMode('expired');
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   expect(entitlements.getState()).toMatchObject({ tier: 'free', hasLapsed: true });
 });
@@ -46,7 +46,7 @@ test.each(['offline', 'delay'])('keeps the tier when the store is in mode %s', a
   const { entitlements, billing } = await setUpEntitlements(PRODUCT_IDS.monthly);
   billing.setMode(mode);
 
-  await Promise.all([entitlements.refresh(), jest.advanceTimersByTimeAsync(10_000)]);
+  await Promise.all([entitlements.refreshState(), jest.advanceTimersByTimeAsync(10_000)]);
 
   expect(entitlements.getState().tier).toBe('pro');
 });
@@ -56,7 +56,7 @@ test('does not call the store without a connection', async () => {
   jest.spyOn(billing, 'getEntitlements');
   network.isConnected.mockResolvedValue(false);
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   expect(billing.getEntitlements).not.toHaveBeenCalled();
 });
@@ -64,8 +64,8 @@ test('does not call the store without a connection', async () => {
 test('does not revoke a purchase that finished after the request was sent', async () => {
   const { entitlements, billing } = await setUpEntitlements();
   delayNextResult(billing, 'getEntitlements', { result: [], delayMs: 5_000 });
-  const staleRefresh = entitlements.refresh();
-  await entitlements.purchase(PRODUCT_IDS.monthly);
+  const staleRefresh = entitlements.refreshState();
+  await entitlements.purchaseProduct(PRODUCT_IDS.monthly);
 
   await Promise.all([staleRefresh, jest.advanceTimersByTimeAsync(5_000)]);
 
@@ -75,9 +75,9 @@ test('does not revoke a purchase that finished after the request was sent', asyn
 test('does not revoke a subscription that a later refresh found', async () => {
   const { entitlements, billing } = await setUpEntitlements();
   delayNextResult(billing, 'getEntitlements', { result: [], delayMs: 5_000 });
-  const staleRefresh = entitlements.refresh();
+  const staleRefresh = entitlements.refreshState();
   await billing.purchase(PRODUCT_IDS.monthly);
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   await Promise.all([staleRefresh, jest.advanceTimersByTimeAsync(5_000)]);
 
@@ -88,7 +88,7 @@ test('keeps the state object when nothing changed', async () => {
   const { entitlements } = await setUpEntitlements(PRODUCT_IDS.monthly);
   const previousState = entitlements.getState();
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   expect(entitlements.getState()).toBe(previousState);
 });
@@ -99,7 +99,7 @@ test('notifies a listener once when the tier changes', async () => {
   entitlements.subscribe(listener);
   billing.setMode('expired');
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
 
   expect(listener).toHaveBeenCalledTimes(1);
 });

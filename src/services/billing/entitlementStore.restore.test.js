@@ -53,7 +53,7 @@ test('unlocks although a refresh during the sign-in found nothing', async () => 
   entitlements.restorePurchases();
   await jest.advanceTimersByTimeAsync(30_000);
 
-  await entitlements.refresh();
+  await entitlements.refreshState();
   await jest.advanceTimersByTimeAsync(30_000);
 
   expect(entitlements.getState().tier).toBe('pro');

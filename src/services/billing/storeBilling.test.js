@@ -44,7 +44,7 @@ describe('without the native module', () => {
     const { services } = await setUpEntitlements(PRODUCT_IDS.monthly);
     const entitlements = await openEntitlementStore({ ...services, billing: createStoreBilling() });
 
-    await entitlements.refresh();
+    await entitlements.refreshState();
 
     expect(entitlements.getState().tier).toBe('pro');
   });

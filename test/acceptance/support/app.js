@@ -10,7 +10,7 @@ import { importSamples } from '../../../dev/importSamples';
 import { PRODUCT_IDS } from '../../../src/config/products';
 import { readSampleBytes } from '../../support/samples';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1133, height: 744 };
 export const NARROW_TABLET = { width: 744, height: 1133 };
 
