@@ -1,11 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Snackbar from './Snackbar';
 import { useHasOpenSheet } from '../context/SheetStackContext';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useStyles } from '../hooks/useStyles';
 import { contentColumn, spacing } from '../styles/theme';
+
+// Below this height, as on a phone in landscape, keyboard and footer leave no room for the input.
+const MIN_HEIGHT_FOR_FOOTER_AND_KEYBOARD = 500;
 
 /**
  * The frame of every screen: a header, content, and a footer pinned above the keyboard. Of two
@@ -14,9 +18,11 @@ import { contentColumn, spacing } from '../styles/theme';
 const Screen = ({ header, footer, isNested = false, snackbarOffset = 0, children }) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const sideInsets = isNested ? null : { paddingLeft: insets.left, paddingRight: insets.right };
+  const sideMargins = isNested ? null : { marginLeft: insets.left, marginRight: insets.right };
   const isFocused = useIsFocused();
   const hasOpenSheet = useHasOpenSheet();
+  const { height } = useWindowDimensions();
+  const hasFooterSpace = !useIsKeyboardVisible() || height >= MIN_HEIGHT_FOR_FOOTER_AND_KEYBOARD;
 
   return (
     <KeyboardAvoidingView
@@ -26,7 +32,7 @@ const Screen = ({ header, footer, isNested = false, snackbarOffset = 0, children
       style={styles.screen}
     >
       {header}
-      <View style={[styles.content, sideInsets]}>
+      <View style={[styles.content, sideMargins]}>
         {children}
         {isFocused && !isNested && !hasOpenSheet && (
           <Snackbar
@@ -34,9 +40,11 @@ const Screen = ({ header, footer, isNested = false, snackbarOffset = 0, children
           />
         )}
       </View>
-      {footer && (
-        <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
-          <View style={styles.footerContent}>{footer}</View>
+      {footer && hasFooterSpace && (
+        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+          <View style={sideMargins}>
+            <View style={styles.footerContent}>{footer}</View>
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>

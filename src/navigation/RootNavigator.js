@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -16,6 +17,12 @@ import ScheduleReviewScreen from '../screens/ScheduleReviewScreen';
 import TemplatesScreen from '../screens/TemplatesScreen';
 
 const Stack = createStackNavigator();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  gestureEnabled: Platform.OS === 'ios',
+};
 
 const STACK_SCREENS = [
   { name: 'Home', component: HomeTabs },
@@ -70,7 +77,7 @@ const RootNavigator = () => {
       initialState={{ routes: listInitialRoutes(stores) }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation }}>
+      <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, animation }}>
         {STACK_SCREENS.map((screen) => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}

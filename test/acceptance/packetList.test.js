@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, launchApp, readStoredPackets } from './support/app';
+import { advanceTime, launchApp, readStoredPackets, settleApp } from './support/app';
 import { fillFields, longPressButton, pressButtons, pressCheckbox, pressTab } from './support/user';
 import { buildPacket, buildPet } from '../support/builders';
 
@@ -101,4 +101,16 @@ test('deleting spares a selected packet that the search hides', async () => {
   await pressButtons('Delete', 'Delete');
 
   expect(await readStoredPackets(services)).toMatchObject([{ title: 'Weekend trip' }]);
+});
+
+test('a double tap on Delete does not confirm the deletion', async () => {
+  const services = await launchApp({ samples: ['weekend'] });
+  await pressButtons('Select', 'Select all');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await advanceTime(0);
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  await settleApp();
+
+  expect(await readStoredPackets(services)).toHaveLength(1);
 });

@@ -1,15 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { corruptFiles, launchApp, relaunchApp } from './support/app';
+import { launchApp, relaunchApp } from './support/app';
 import { openPacket, openSample, pickFile, pressButtons } from './support/user';
 import { readSampleBytes } from '../support/samples';
+import { corruptIndex, truncateFiles } from '../support/storageFixture';
 
 describe('with a corrupt index', () => {
   let services;
 
   beforeEach(async () => {
     services = await launchApp({ samples: ['weekend'] });
-    await corruptFiles(services, '/index.');
+    await corruptIndex(services.fileSystem);
     await relaunchApp(services);
   });
 
@@ -29,7 +30,7 @@ describe('with a corrupt index', () => {
 
 test('an unreadable packet shows as such', async () => {
   const services = await launchApp({ samples: ['weekend'] });
-  await corruptFiles(services, '/packets/');
+  await truncateFiles(services.fileSystem, /packets/);
 
   await openPacket('Weekend trip');
 

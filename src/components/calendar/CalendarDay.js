@@ -26,6 +26,8 @@ const CalendarDay = ({ date, marking = {}, onPress }) => {
         />
       )}
       <View
+        // Android loses the radius of a flattened view that later gets a background.
+        collapsable={false}
         style={[
           styles.circle,
           date.dateString === today && styles.today,

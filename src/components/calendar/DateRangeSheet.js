@@ -3,8 +3,8 @@ import { useState } from 'react';
 import MonthCalendar from './MonthCalendar';
 import { useLocale } from '../../context/LocaleContext';
 import { describeTripDates, hasTripDates } from '../../domain/trip';
-import AppText from '../AppText';
 import Button from '../Button';
+import LiveText from '../LiveText';
 import Sheet from '../sheets/Sheet';
 
 const DateRangeSheet = ({ title, initialRange, onSelect, onClose }) => {
@@ -29,9 +29,9 @@ const DateRangeSheet = ({ title, initialRange, onSelect, onClose }) => {
 
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={handleDone} />}>
-      <AppText aria-live="polite" color="secondaryText">
+      <LiveText color="secondaryText">
         {hasTripDates(range) ? describeTripDates(range, formatter, today) : prompt}
-      </AppText>
+      </LiveText>
       <MonthCalendar
         initialDate={startDate}
         selectedDates={[startDate, endDate]}

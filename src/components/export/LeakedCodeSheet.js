@@ -1,6 +1,7 @@
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import DoubleTapGuard from '../sheets/DoubleTapGuard';
 import Sheet from '../sheets/Sheet';
 
 const LeakedCodeSheet = ({ warnings, onFix, onConfirm, onClose }) => (
@@ -8,10 +9,12 @@ const LeakedCodeSheet = ({ warnings, onFix, onConfirm, onClose }) => (
     title="This summary may hold a code"
     onClose={onClose}
     footer={
-      <ButtonRow>
-        <Button label="Export anyway" variant="outlined" onPress={onConfirm} />
-        <Button label="Fix it" onPress={() => onFix(warnings[0].target)} />
-      </ButtonRow>
+      <DoubleTapGuard>
+        <ButtonRow>
+          <Button label="Export anyway" variant="outlined" onPress={onConfirm} />
+          <Button label="Fix it" onPress={() => onFix(warnings[0].target)} />
+        </ButtonRow>
+      </DoubleTapGuard>
     }
   >
     {warnings.map(({ key, message }) => (

@@ -5,7 +5,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { describeTaskCount } from '../../domain/taskCount';
 import { spacing } from '../../styles/theme';
 import { hasDoseTiming, recurrenceFormSchema } from '../../validation/itemForms';
-import AppText from '../AppText';
+import LiveText from '../LiveText';
 
 const SCHEDULE_FIELDS = ['recurrence', 'time', 'times', 'startDate', 'endDate', 'isAnyTime'];
 
@@ -32,9 +32,9 @@ const ScheduleCount = ({ packet, sectionKey }) => {
     endDate: endDate || undefined,
   };
   return (
-    <AppText aria-live="polite" variant="small" color="secondaryText" style={styles.count}>
+    <LiveText variant="small" color="secondaryText" style={styles.count}>
       {describeTaskCount(packet, sectionKey, item, formatter)}
-    </AppText>
+    </LiveText>
   );
 };
 

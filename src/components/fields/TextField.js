@@ -42,6 +42,13 @@ const TextField = ({
     ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextName) }
     : { returnKeyType: multiline ? 'default' : 'done' };
 
+  // A multiline input grows while it is typed in.
+  const handleLayout = () => {
+    if (inputRef.current?.isFocused()) {
+      revealFrame();
+    }
+  };
+
   return (
     <FieldFrame ref={frameRef} label={label} hint={hint} error={error}>
       <Input
@@ -52,6 +59,7 @@ const TextField = ({
         multiline={multiline}
         onChangeText={onChange}
         onFocus={revealFrame}
+        onLayout={handleLayout}
         onBlur={onBlur}
         {...KEYBOARDS[keyboard]}
         {...returnKeyProps}

@@ -16,7 +16,7 @@ const AccessNoteForm = ({ packet, item, target }) => {
 
   return (
     <ItemFormFrame form={form} packet={packet} item={item} target={target}>
-      <View style={{ opacity }}>
+      <View collapsable={false} style={{ opacity }}>
         <TextField
           name="text"
           label="How to get in"

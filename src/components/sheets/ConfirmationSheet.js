@@ -1,21 +1,33 @@
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+
+import DoubleTapGuard from './DoubleTapGuard';
 import Sheet from './Sheet';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 
-const ConfirmationSheet = ({ title, message, confirmLabel, cancelLabel = 'Cancel', onAnswer }) => (
-  <Sheet
-    title={title}
-    onClose={() => onAnswer(false)}
-    footer={
+const ConfirmationSheet = ({ title, message, confirmLabel, cancelLabel = 'Cancel', onAnswer }) => {
+  // After a prevented back swipe on iOS the stack focuses the form's input again, beneath the sheet.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardWillShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
+  }, []);
+
+  const footer = (
+    <DoubleTapGuard>
       <ButtonRow>
         <Button label={cancelLabel} variant="outlined" onPress={() => onAnswer(false)} />
         <Button label={confirmLabel} variant="danger" onPress={() => onAnswer(true)} />
       </ButtonRow>
-    }
-  >
-    <AppText color="secondaryText">{message}</AppText>
-  </Sheet>
-);
+    </DoubleTapGuard>
+  );
+
+  return (
+    <Sheet title={title} footer={footer} onClose={() => onAnswer(false)}>
+      <AppText color="secondaryText">{message}</AppText>
+    </Sheet>
+  );
+};
 
 export default ConfirmationSheet;

@@ -3,6 +3,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   FadeIn,
   FadeOut,
+  LinearTransition,
   SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
@@ -41,6 +42,8 @@ const SheetPanel = ({ title, footer, isCentred, isScrollable = true, onClose, ch
     <Animated.View
       entering={(isCentred ? FadeIn : SlideInDown).duration(220)}
       exiting={(isCentred ? FadeOut : SlideOutDown).duration(150)}
+      // Without a layout transition, a sheet that resizes while it enters keeps its first frame.
+      layout={LinearTransition.duration(150)}
       style={styles.container}
     >
       <Animated.View

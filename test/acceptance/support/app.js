@@ -91,11 +91,3 @@ export const readStoredPackets = async ({ fileSystem }) => {
 };
 
 export const readStoredPacket = async (services) => (await readStoredPackets(services))[0];
-
-export const corruptFiles = ({ fileSystem }, pathPart) =>
-  Promise.all(
-    fileSystem
-      .listFilePaths()
-      .filter((path) => path.includes(pathPart))
-      .map((path) => fileSystem.writeBytes(path, Uint8Array.of(0))),
-  );
