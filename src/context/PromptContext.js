@@ -35,6 +35,7 @@ export const useCurrentPrompt = () => useRequiredContext(CurrentPromptContext, '
 
 /**
  * Returns the app-wide prompts. requestConfirmation takes ConfirmationSheet's props and resolves to
- * a boolean; offerUpgrade takes UpgradeSheet's props and resolves when the sheet closes.
+ * true, false or, if dismissed, undefined. offerUpgrade takes UpgradeSheet's props and resolves
+ * when the sheet closes.
  */
 export const usePrompts = () => useRequiredContext(PromptsContext, 'PromptProvider');

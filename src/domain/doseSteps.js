@@ -25,3 +25,24 @@ export const closeDoseStep = (previousMedication, nextStartDate) => {
     ? previousMedication
     : { ...previousMedication, endDate: addCalendarDays(nextStartDate, -1) };
 };
+
+const listSameMedicationSteps = ({ medications }, step) =>
+  medications.filter((other) => getMedicationKey(other) === getMedicationKey(step));
+
+export const hasLaterStep = (packet, step) =>
+  Boolean(step.endDate) &&
+  listSameMedicationSteps(packet, step).some(({ startDate }) => startDate > step.endDate);
+
+/** Returns the step that ends on the day before step starts. Of a split dose, its times must match. */
+export const findPreviousStep = (packet, step) => {
+  if (!step.startDate) {
+    return undefined;
+  }
+  const previousDate = addCalendarDays(step.startDate, -1);
+  const candidates = listSameMedicationSteps(packet, step).filter(
+    ({ endDate }) => endDate === previousDate,
+  );
+  return candidates.length > 1
+    ? candidates.find(({ times }) => times.join() === step.times.join())
+    : candidates[0];
+};

@@ -1,3 +1,4 @@
+import { isVisitOutsideTrip, sortVisits } from './visits';
 import { addCalendarDays, countDaysBetween } from '../utils/calendar';
 import { CARE_SECTION_KEYS } from '../validation/items';
 
@@ -9,16 +10,26 @@ export const listDatedItems = (packet) =>
     packet[sectionKey].filter(hasDatedSchedule).map((item) => ({ sectionKey, item })),
   );
 
-const moveVisits = (visitWindows, dayCount) =>
-  visitWindows.map((visit) => ({ ...visit, date: addCalendarDays(visit.date, dayCount) }));
+/** Returns the days by which the packet's visits would move to the new trip dates. */
+export const getVisitShift = ({ startDate, visitWindows }, newTrip) => {
+  // An undated packet's visits are kept, unless all of them belong to another trip.
+  const areVisitsElsewhere = visitWindows.every((visit) => isVisitOutsideTrip(newTrip, visit));
+  const previousStartDate = startDate ?? (areVisitsElsewhere && sortVisits(visitWindows)[0]?.date);
+  return previousStartDate && newTrip.startDate
+    ? countDaysBetween(previousStartDate, newTrip.startDate)
+    : 0;
+};
 
 /** Gives packet new trip dates. Dates in a schedule never move: that would restart a finished course. */
-export const redatePacket = (packet, { startDate, endDate, shouldMoveVisits }) => ({
-  ...packet,
-  startDate,
-  endDate,
-  visitWindows:
-    shouldMoveVisits && packet.startDate && startDate
-      ? moveVisits(packet.visitWindows, countDaysBetween(packet.startDate, startDate))
-      : packet.visitWindows,
-});
+export const redatePacket = (
+  packet,
+  { startDate, endDate, shouldMoveVisits, shouldDeleteOutsideVisits },
+) => {
+  const dayCount = shouldMoveVisits ? getVisitShift(packet, { startDate, endDate }) : 0;
+  const visitWindows = packet.visitWindows
+    .map((visit) => ({ ...visit, date: addCalendarDays(visit.date, dayCount) }))
+    .filter(
+      (visit) => !(shouldDeleteOutsideVisits && isVisitOutsideTrip({ startDate, endDate }, visit)),
+    );
+  return { ...packet, startDate, endDate, visitWindows };
+};

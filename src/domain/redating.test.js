@@ -32,8 +32,16 @@ test('leaves the visits when shouldMoveVisits is false', () => {
   expect(visitWindows[0].date).toBe('2027-02-07');
 });
 
-test('leaves the visits of a packet that had no start date', () => {
+test('moves the first visit of an undated packet to the new start date', () => {
   const { visitWindows } = redatePacket({ ...packet, startDate: undefined }, NEW_DATES);
+
+  expect(visitWindows[0].date).toBe('2027-03-13');
+});
+
+test('leaves the visits of an undated packet that fall within the new dates', () => {
+  const newDates = { ...NEW_DATES, startDate: '2027-02-05' };
+
+  const { visitWindows } = redatePacket({ ...packet, startDate: undefined }, newDates);
 
   expect(visitWindows[0].date).toBe('2027-02-07');
 });

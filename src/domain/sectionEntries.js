@@ -1,5 +1,6 @@
 // The lines of Packet Detail. An entry is { key, items, target, title, details }: one item, or a
 // group of identical visits, with the target that opens its form.
+import { groupDoseSteps } from './doseSteps';
 import { getPetName } from './items';
 import { ROLE_LABELS, SPECIES_LABELS } from './labels';
 import { sortRoutines } from './schedule';
@@ -85,12 +86,24 @@ const buildVisitEntry = (packet, { key, visits }, formatter) => {
   };
 };
 
+const sortItems = (packet, sectionKey) => {
+  switch (sectionKey) {
+    case 'routines':
+      return sortRoutines(packet.routines);
+    case 'medications':
+      return groupDoseSteps(packet.medications).flat();
+    default:
+      return packet[sectionKey];
+  }
+};
+
 export const listSectionEntries = (packet, sectionKey, formatter) => {
   if (sectionKey === 'visitWindows') {
     return groupIdenticalVisits(packet.visitWindows).map((group) =>
       buildVisitEntry(packet, group, formatter),
     );
   }
-  const items = sectionKey === 'routines' ? sortRoutines(packet.routines) : packet[sectionKey];
-  return items.map((item) => buildItemEntry(packet, sectionKey, item, formatter));
+  return sortItems(packet, sectionKey).map((item) =>
+    buildItemEntry(packet, sectionKey, item, formatter),
+  );
 };

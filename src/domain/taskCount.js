@@ -21,7 +21,7 @@ export const describeTaskCount = (packet, sectionKey, item, formatter) => {
   }
 
   const countText = `${formatCount(tasks.length, TASK_NOUNS[sectionKey])} on this trip`;
-  if (item.recurrence.type !== 'interval') {
+  if (item.recurrence?.type !== 'interval') {
     return countText;
   }
   const runs = groupConsecutiveDates(tasks.map(({ date }) => date));

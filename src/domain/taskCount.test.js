@@ -26,3 +26,11 @@ test('asks for dates when the trip has no end', () => {
     'Add trip dates to see when this is due.',
   );
 });
+
+test('counts an imported medication that has times but no recurrence', () => {
+  const medication = buildMedication({ recurrence: undefined });
+
+  expect(describeTaskCount(buildPacket(), 'medications', medication, usFormatter)).toBe(
+    '3 doses on this trip',
+  );
+});

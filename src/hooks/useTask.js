@@ -1,12 +1,18 @@
 import { useRef, useState } from 'react';
 
 import { useShowSnackbar } from '../context/SnackbarContext';
+import { ActiveLimitError } from '../domain/tier';
 import { StorageFullError } from '../storage/errors';
 
-const getSaveErrorMessage = (error) =>
-  error instanceof StorageFullError
-    ? 'Couldn’t save: your storage is full. Free up some space and try again.'
-    : 'Couldn’t save. Nothing was changed, so please try again.';
+const getSaveErrorMessage = (error) => {
+  if (error instanceof StorageFullError) {
+    return 'Couldn’t save: your storage is full. Free up some space and try again.';
+  }
+  if (error instanceof ActiveLimitError) {
+    return 'Couldn’t save: you have too many active packets. Archive one first.';
+  }
+  return 'Couldn’t save. Nothing was changed, so please try again.';
+};
 
 /** Runs one asynchronous task at a time, so a double tap acts once, and shows any failure. */
 export const useTask = (getErrorMessage = getSaveErrorMessage) => {

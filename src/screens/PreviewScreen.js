@@ -51,7 +51,11 @@ const PreviewScreen = ({ navigation, route }) => {
               )
             }
           >
-            <HandoffTimesNotice packet={packet} onOpenEditor={handleOpenEditor} />
+            <HandoffTimesNotice
+              packet={packet}
+              style={styles.notice}
+              onOpenEditor={handleOpenEditor}
+            />
             <SummaryView packet={packet} options={options} onOpenEditor={handleOpenEditor} />
           </SplitView>
           {isExporting && (
@@ -70,6 +74,7 @@ const PreviewScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   headerControls: { ...contentColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  notice: { ...contentColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   sidebarControls: { gap: spacing.lg, padding: spacing.xs },
   exportControls: { gap: spacing.xs, marginTop: -spacing.sm },
 });

@@ -21,3 +21,16 @@ test.each([
 ])('%s', (behaviour, phone, expected) => {
   expect(buildTelUrl(phone)).toBe(expected);
 });
+
+test.each([
+  '202-555-0143 24/7',
+  '(202) 555-0143 - 24 hours',
+  '202 555 0143 9am-5pm',
+  '202-555-0143/0199',
+])('does not dial the remark in %s', (phone) => {
+  expect(buildTelUrl(phone)).toBe('tel:2025550143');
+});
+
+test('does not dial part of a vanity number', () => {
+  expect(buildTelUrl('1-800-PET-MEDS')).toBeNull();
+});

@@ -26,10 +26,20 @@ export const medicationFormSchema = medicationSchema
   });
 
 export const createDoseStepFormSchema = (previousStep) =>
-  medicationFormSchema.refine(({ startDate }) => startDate > (previousStep.startDate ?? ''), {
-    path: ['startDate'],
-    error: 'Choose a first day after the previous step begins.',
-  });
+  medicationFormSchema
+    .refine(({ startDate }) => startDate > (previousStep.startDate ?? ''), {
+      path: ['startDate'],
+      error: 'Choose a first day after the previous step begins.',
+    })
+    // Splitting a finite course must not make it endless.
+    .refine(
+      ({ startDate, endDate }) =>
+        endDate || !previousStep.endDate || startDate > previousStep.endDate,
+      {
+        path: ['endDate'],
+        error: 'Choose a last day, since the course you’re changing had one.',
+      },
+    );
 
 /** listVisits(values) returns the visits that the form would save. */
 export const createVisitFormSchema = (listVisits) =>

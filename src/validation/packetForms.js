@@ -55,6 +55,7 @@ export const createTripFormSchema = (packet, { areDatesRequired }) =>
       homeAddress,
       vetAuthorization,
       shouldMoveVisits: z.boolean(),
+      shouldDeleteOutsideVisits: z.boolean(),
       vetRenewal: z.enum(['', 'renew', 'remove']),
     })
       .refine((values) => !areDatesRequired || (values.startDate && values.endDate), {

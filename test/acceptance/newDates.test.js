@@ -9,6 +9,7 @@ import {
   openSample,
   pickTripDates,
   pressButtons,
+  pressCheckbox,
   pressRadio,
   pressSwitch,
   pressTab,
@@ -55,6 +56,38 @@ test('an edit that keeps the dates keeps the times and the permission to treat',
     title: 'Köln',
     departureTime: '12:00',
     vetAuthorization: { spendingLimit: '800 €' },
+  });
+});
+
+test('half a date range cannot be confirmed', async () => {
+  await openSample('two-pets');
+  await pressButtons('Edit trip details', /^Trip dates: /);
+
+  await pressCheckbox('Tue, Mar 23, 2027');
+
+  expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+});
+
+describe('shortening a trip', () => {
+  let services;
+
+  beforeEach(async () => {
+    services = await openSample('two-pets');
+    await pressButtons('Edit trip details');
+    await pickTripDates('Fri, Mar 12, 2027', 'Mon, Mar 15, 2027');
+  });
+
+  test('offers to delete the visits after its end', async () => {
+    await pressSwitch('Delete 12 visits outside these dates');
+    await pressButtons('Save');
+
+    expect((await readStoredPacket(services)).visitWindows).toHaveLength(7);
+  });
+
+  test('shows the doses that a dated schedule still has', async () => {
+    await pressButtons('Save');
+
+    expect(screen.getByText('2 doses on this trip')).toBeOnTheScreen();
   });
 });
 

@@ -14,9 +14,10 @@ const DateRangeSheet = ({ title, initialRange, onSelect, onClose }) => {
     endDate: initialRange.endDate ?? '',
   });
   const { startDate, endDate } = range;
+  const isAwaitingEnd = Boolean(startDate) && !endDate;
 
   const handleDatePress = (date) => {
-    const completesRange = startDate && !endDate && date >= startDate;
+    const completesRange = isAwaitingEnd && date >= startDate;
     setRange(completesRange ? { startDate, endDate: date } : { startDate: date, endDate: '' });
   };
 
@@ -25,10 +26,14 @@ const DateRangeSheet = ({ title, initialRange, onSelect, onClose }) => {
     onSelect(range);
   };
 
-  const prompt = startDate ? 'Now tap the last day.' : 'Tap the first day, then the last.';
+  const prompt = isAwaitingEnd ? 'Now tap the last day.' : 'Tap the first day, then the last.';
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={handleDone} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label="Done" disabled={isAwaitingEnd} onPress={handleDone} />}
+    >
       <LiveText color="secondaryText">
         {hasTripDates(range) ? describeTripDates(range, formatter, today) : prompt}
       </LiveText>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import ExportFormatRow from './ExportFormatRow';
+import HandoffTimesNotice from './HandoffTimesNotice';
 import LayoutPicker from './LayoutPicker';
 import LeakedCodeSheet from './LeakedCodeSheet';
 import SensitiveSwitch from './SensitiveSwitch';
@@ -38,6 +39,7 @@ const ExportSheet = ({ packet, options, onOpenEditor, onClose }) => {
     <>
       <Sheet title="Export" onClose={onClose}>
         <WarningsNotice packet={packet} onOpenEditor={handleOpenEditor} />
+        <HandoffTimesNotice packet={packet} onOpenEditor={handleOpenEditor} />
         <LayoutPicker layout={options.layout} onChange={options.setLayout} />
         {options.layout === 'dayByDay' && !hasTripDates(packet) && (
           <Notice

@@ -2,14 +2,14 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listMissingHandoffTimes } from '../../domain/schedule';
-import { contentColumn, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 import { formatList } from '../../utils/text';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
 
 const TIME_TEXTS = { departureTime: 'leave', returnTime: 'get back' };
 
-const HandoffTimesNotice = ({ packet, onOpenEditor }) => {
+const HandoffTimesNotice = ({ packet, style, onOpenEditor }) => {
   const missingFields = useMemo(() => listMissingHandoffTimes(packet), [packet]);
   const [isDismissed, setIsDismissed] = useState(false);
   if (missingFields.length === 0 || isDismissed) {
@@ -18,7 +18,7 @@ const HandoffTimesNotice = ({ packet, onOpenEditor }) => {
 
   const timesText = formatList(missingFields.map((field) => TIME_TEXTS[field]));
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <View style={styles.notice}>
         <Notice
           icon="clock-alert-outline"
@@ -27,19 +27,20 @@ const HandoffTimesNotice = ({ packet, onOpenEditor }) => {
           onPress={() => onOpenEditor({ form: 'trip' })}
         />
       </View>
-      <IconButton icon="close" size={20} label="Not now" onPress={() => setIsDismissed(true)} />
+      <IconButton
+        icon="close"
+        size={20}
+        label="Not now"
+        style={styles.dismissButton}
+        onPress={() => setIsDismissed(true)}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    ...contentColumn,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-    paddingLeft: spacing.sm,
-  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  dismissButton: { marginRight: -spacing.md },
   notice: { flex: 1 },
 });
 

@@ -4,7 +4,7 @@ import DoseHints from './DoseHints';
 import DoseStepNotice from './DoseStepNotice';
 import ItemFormFrame from './ItemFormFrame';
 import { useFormHost } from '../../context/FormHostContext';
-import { closeDoseStep, suggestNextStepDate } from '../../domain/doseSteps';
+import { closeDoseStep, hasLaterStep, suggestNextStepDate } from '../../domain/doseSteps';
 import { upsertItems } from '../../domain/items';
 import { MEDICATION_CAUTION } from '../../domain/labels';
 import { isAsNeeded } from '../../domain/schedule';
@@ -93,7 +93,7 @@ const MedicationForm = ({ packet, item, target }) => {
       packet={packet}
       item={item}
       target={target}
-      extraAction={isRepeating && nextStepAction}
+      extraAction={isRepeating && !hasLaterStep(packet, item) && nextStepAction}
       onSubmit={handleSubmit}
     >
       <Notice tone="warning" message={MEDICATION_CAUTION} />

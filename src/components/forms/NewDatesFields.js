@@ -1,5 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
+import { getVisitShift, redatePacket } from '../../domain/redating';
+import { isVisitOutsideTrip } from '../../domain/visits';
 import { formatCount } from '../../utils/text';
 import { needsVetRenewal } from '../../validation/packetForms';
 import ChoiceField from '../fields/ChoiceField';
@@ -13,11 +15,15 @@ const RENEWAL_OPTIONS = [
 
 /** The questions that arise once the form's dates differ from the packet's. */
 const NewDatesFields = ({ packet }) => {
-  const [startDate, endDate, vetRenewal] = useWatch({
-    name: ['startDate', 'endDate', 'vetRenewal'],
+  const [startDate, endDate, shouldMoveVisits, vetRenewal] = useWatch({
+    name: ['startDate', 'endDate', 'shouldMoveVisits', 'vetRenewal'],
   });
   const visitCount = packet.visitWindows.length;
-  const hasNewStart = Boolean(packet.startDate && startDate) && startDate !== packet.startDate;
+  const hasNewStart = getVisitShift(packet, { startDate, endDate }) !== 0;
+  const redatedPacket = redatePacket(packet, { startDate, endDate, shouldMoveVisits });
+  const outsideCount = redatedPacket.visitWindows.filter((visit) =>
+    isVisitOutsideTrip(redatedPacket, visit),
+  ).length;
   const asksForRenewal = needsVetRenewal(packet, { startDate, endDate });
 
   return (
@@ -27,6 +33,12 @@ const NewDatesFields = ({ packet }) => {
           name="shouldMoveVisits"
           label={`Move ${formatCount(visitCount, 'visit')} to the new dates`}
           hint="Medication dates never move by themselves."
+        />
+      )}
+      {outsideCount > 0 && (
+        <SwitchField
+          name="shouldDeleteOutsideVisits"
+          label={`Delete ${formatCount(outsideCount, 'visit')} outside these dates`}
         />
       )}
       {asksForRenewal && (

@@ -23,6 +23,7 @@ const EMPTY_VALUES = {
   tags: [],
   tagText: '',
   shouldMoveVisits: true,
+  shouldDeleteOutsideVisits: false,
   vetRenewal: '',
   vetAuthorization: EMPTY_VET_AUTHORIZATION,
 };

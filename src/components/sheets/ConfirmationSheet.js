@@ -7,7 +7,14 @@ import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 
-const ConfirmationSheet = ({ title, message, confirmLabel, cancelLabel = 'Cancel', onAnswer }) => {
+const ConfirmationSheet = ({
+  title,
+  message,
+  confirmLabel,
+  confirmVariant = 'danger',
+  cancelLabel = 'Cancel',
+  onAnswer,
+}) => {
   // After a prevented back swipe on iOS the stack focuses the form's input again, beneath the sheet.
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardWillShow', () => Keyboard.dismiss());
@@ -18,13 +25,13 @@ const ConfirmationSheet = ({ title, message, confirmLabel, cancelLabel = 'Cancel
     <DoubleTapGuard>
       <ButtonRow>
         <Button label={cancelLabel} variant="outlined" onPress={() => onAnswer(false)} />
-        <Button label={confirmLabel} variant="danger" onPress={() => onAnswer(true)} />
+        <Button label={confirmLabel} variant={confirmVariant} onPress={() => onAnswer(true)} />
       </ButtonRow>
     </DoubleTapGuard>
   );
 
   return (
-    <Sheet title={title} footer={footer} onClose={() => onAnswer(false)}>
+    <Sheet title={title} footer={footer} onClose={() => onAnswer(undefined)}>
       <AppText color="secondaryText">{message}</AppText>
     </Sheet>
   );

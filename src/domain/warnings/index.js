@@ -1,6 +1,10 @@
 import { listContactWarnings } from './contactWarnings';
 import { listCoverageWarnings } from './coverageWarnings';
-import { listDoubleDoseWarnings, listInactiveMedicationWarnings } from './medicationWarnings';
+import {
+  listDoubleDoseWarnings,
+  listInactiveMedicationWarnings,
+  listStepGapWarnings,
+} from './medicationWarnings';
 import { listSensitiveDigitWarnings } from './sensitiveDigitWarnings';
 import { listVisitWarnings } from './visitWarnings';
 import { groupByKey } from '../../utils/collections';
@@ -16,6 +20,7 @@ export const listPacketWarnings = (packet, formatter) => {
   return [
     ...listSensitiveDigitWarnings(packet),
     ...listDoubleDoseWarnings(packet, tasksByItem, formatter),
+    ...listStepGapWarnings(packet, formatter),
     ...listCoverageWarnings(packet, tasks, formatter),
     ...listInactiveMedicationWarnings(packet, tasksByItem),
     ...listVisitWarnings(packet, formatter),

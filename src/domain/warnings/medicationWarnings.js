@@ -2,6 +2,7 @@ import { appendDates, getPetPossessive } from './warningText';
 import { groupByKey } from '../../utils/collections';
 import { groupDoseSteps } from '../doseSteps';
 import { getRecurrence, isNotDue } from '../schedule';
+import { isDateInRange, listTripDates } from '../trip';
 
 const describeMedication = (packet, medication) =>
   `${getPetPossessive(packet, medication)} ${medication.name}`;
@@ -38,6 +39,24 @@ export const listDoubleDoseWarnings = (packet, tasksByItem, formatter) =>
       const clause = `${describeMedication(packet, medication)} is listed more than once`;
       const dates = doses.map(({ date }) => date);
       return createWarning('doubleDose', medication, appendDates(clause, packet, dates, formatter));
+    });
+
+const isBetweenSteps = (date, steps) =>
+  steps.some(({ endDate }) => endDate < date) &&
+  steps.some(({ startDate }) => startDate > date) &&
+  !steps.some((step) => isDateInRange(date, step));
+
+export const listStepGapWarnings = (packet, formatter) =>
+  groupDoseSteps(packet.medications)
+    .filter((steps) => steps.length > 1)
+    .flatMap((steps) => {
+      const dates = listTripDates(packet).filter((date) => isBetweenSteps(date, steps));
+      if (dates.length === 0) {
+        return [];
+      }
+      const nextStep = steps.find(({ startDate }) => startDate > dates[0]);
+      const clause = `${describeMedication(packet, nextStep)} has a gap between its dose steps`;
+      return [createWarning('stepGap', nextStep, appendDates(clause, packet, dates, formatter))];
     });
 
 /** Warns of each medication that the sitter would never be asked to give. */
