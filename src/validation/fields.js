@@ -6,9 +6,13 @@ import { isBlank } from '../utils/text';
 
 const isAbsent = (value) => value === null || (typeof value === 'string' && isBlank(value));
 
-/** Reads null and blank text as an absent value. */
+/** Reads null and blank text as absent. z.preprocess would allocate a closure for every value. */
 export const makeOptional = (schema) =>
-  z.preprocess((value) => (isAbsent(value) ? undefined : value), schema.optional()).optional();
+  z
+    .unknown()
+    .overwrite((value) => (isAbsent(value) ? undefined : value))
+    .pipe(schema.optional())
+    .optional();
 
 export const createTextSchema = (maxLength, typeMessage = 'Enter some text.') =>
   z
