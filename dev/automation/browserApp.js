@@ -52,6 +52,11 @@ export const createBrowserApp = (page) => {
       }
     },
 
+    saveForm: async () => {
+      await pressButton('Save');
+      await getControl('button', 'Save').waitFor({ state: 'detached' });
+    },
+
     /** Completes the open time picker with an HH:mm time. */
     pickTime: async (time) => {
       await page.getByLabel('Time', { exact: true }).fill(time);

@@ -11,6 +11,7 @@ import PacketLoader from '../components/packets/PacketLoader';
 import Screen from '../components/Screen';
 import ScreenHeader from '../components/ScreenHeader';
 import SplitView from '../components/SplitView';
+import { useIsShortLayout } from '../hooks/useIsShortLayout';
 import { useSummaryOptions } from '../hooks/useSummaryOptions';
 import { contentColumn, spacing } from '../styles/theme';
 
@@ -21,6 +22,7 @@ const PreviewScreen = ({ navigation, route }) => {
   // In landscape the controls move to the side, which leaves the summary the full height.
   const { width, height } = useWindowDimensions();
   const isPortrait = height >= width;
+  const isShort = useIsShortLayout();
 
   const handleOpenEditor = (target) => navigation.navigate('Editor', { packetId, target });
 
@@ -51,11 +53,13 @@ const PreviewScreen = ({ navigation, route }) => {
               )
             }
           >
-            <HandoffTimesNotice
-              packet={packet}
-              style={styles.notice}
-              onOpenEditor={handleOpenEditor}
-            />
+            {!isShort && (
+              <HandoffTimesNotice
+                packet={packet}
+                style={styles.notice}
+                onOpenEditor={handleOpenEditor}
+              />
+            )}
             <SummaryView packet={packet} options={options} onOpenEditor={handleOpenEditor} />
           </SplitView>
           {isExporting && (

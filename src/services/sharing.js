@@ -36,13 +36,13 @@ const shareFile = async ({ bytes, fileName, mimeType, anchor }) => {
 };
 
 /**
- * On iOS Share.share() never settles if the user picks an app and then cancels in it, so this
- * waits only until the sheet has had time to cover the screen.
+ * Resolves once the sheet has had time to cover the screen. Share.share() itself resolves at once on
+ * Android, and on iOS never settles if the user picks an app and then cancels in it.
  */
 const shareMessage = ({ message }) =>
   new Promise((resolve, reject) => {
     setTimeout(resolve, SHEET_PRESENTATION_TIMEOUT_MS);
-    Share.share({ message }).then(() => resolve(), reject);
+    Share.share({ message }).catch(reject);
   });
 
 /** A share resolves whether or not the user sent anything: the system does not report it. */

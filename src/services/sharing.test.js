@@ -111,12 +111,22 @@ describe('shareFile', () => {
 });
 
 describe('shareMessage', () => {
-  test('shares the text as a message', async () => {
+  test('shares the text as a message', () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
-    await createSharing().shareMessage({ message: 'Feed Miso' });
+    createSharing().shareMessage({ message: 'Feed Miso' });
 
     expect(share).toHaveBeenLastCalledWith({ message: 'Feed Miso' });
+  });
+
+  test('blocks a second share although the system resolves at once', async () => {
+    jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const sharing = createSharing();
+
+    sharing.shareMessage({ message: 'Hi' });
+    await jest.advanceTimersByTimeAsync(300);
+
+    await expect(sharing.shareMessage({ message: 'Hi' })).rejects.toThrow('still in progress');
   });
 
   test('rejects if the sheet cannot open', async () => {

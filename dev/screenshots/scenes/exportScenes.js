@@ -25,7 +25,8 @@ export const exportScenes = {
     await createBlankPacket(app, { purchase: 'lifetime' });
     await app.pressButton('Add access note');
     await app.fillFields({ 'How to get in': 'Use the side door.' });
-    await pressButtons(app, 'Save', 'Preview');
+    await app.saveForm();
+    await app.pressButton('Preview');
     await app.pressRadio('Day-by-Day');
   },
   'export-formats': async (app) => {
@@ -36,6 +37,7 @@ export const exportScenes = {
     await openSample(app, 'two-pets');
     await app.pressButton('Edit notes');
     await app.fillFields({ 'Anything else your sitter should know': 'The shed is 5528 too.' });
-    await pressButtons(app, 'Save', 'Export', 'PDF');
+    await app.saveForm();
+    await pressButtons(app, 'Export', 'PDF');
   },
 };

@@ -37,6 +37,7 @@ export const formScenes = {
     await app.pressButton('Add medication');
   },
   'form-medication-step': pressInSample('two-pets', /^Carprofen/, 'Add next dose step'),
+  'form-delete-step': pressInSample('berlin', /7,5 mg/, 'Delete'),
   'form-time-picker': pressInSample('two-pets', /^Insulin/, 'Add time'),
   'form-access-note': pressInSample('weekend', 'Add access note'),
   'form-visit-suggested': pressInSample('two-pets', /^1 thing to check/),

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { describeTripDates } from '../../domain/trip';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/theme';
 import AppText from '../AppText';
@@ -9,9 +10,11 @@ import StatusBadge from '../packets/StatusBadge';
 import ScreenHeader from '../ScreenHeader';
 import Touchable from '../Touchable';
 
+/** children show below the title on a narrow screen that has room for them. */
 const DetailHeader = ({ packet, mainActions, menu, onEditTrip, children }) => {
   const { formatter, today } = useLocale();
   const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
 
   const tripSummary = (
     <Touchable
@@ -38,8 +41,12 @@ const DetailHeader = ({ packet, mainActions, menu, onEditTrip, children }) => {
         </>
       }
     >
-      {!isWide && tripSummary}
-      {children}
+      {!isWide && !isShort && (
+        <>
+          {tripSummary}
+          {children}
+        </>
+      )}
     </ScreenHeader>
   );
 };

@@ -74,7 +74,7 @@ const PacketDetail = ({ packet }) => {
         />
       }
     >
-      {!isWide && <SectionChips packet={packet} activeKey={activeKey} onSelect={scrollToSection} />}
+      <SectionChips packet={packet} activeKey={activeKey} onSelect={scrollToSection} />
     </DetailHeader>
   );
 

@@ -41,7 +41,7 @@ export const settleApp = async () => {
 };
 
 export const resizeWindow = (size) => {
-  const metrics = { ...size, scale: 2, fontScale: 1 };
+  const metrics = { scale: 2, fontScale: 1, ...size };
   return act(async () => Dimensions.set({ window: metrics, screen: metrics }));
 };
 

@@ -9,7 +9,6 @@ import {
   pickTime,
   pickTimes,
   pressDay,
-  saveForm,
 } from './formSteps';
 import { getPetName } from '../../../src/domain/items';
 import { ROLE_LABELS, SPECIES_LABELS } from '../../../src/domain/labels';
@@ -31,7 +30,7 @@ const createPacket = async (app, packet) => {
   await pickTime(app, 'You leave at', packet.departureTime);
   await pickTime(app, 'You’re back at', packet.returnTime);
   await fillPresentFields(app, { 'Home address': packet.homeAddress, Tags: packet.tags[0] });
-  await saveForm(app);
+  await app.saveForm();
 };
 
 const addPet = async (app, pet, photos) => {
@@ -51,7 +50,7 @@ const addPet = async (app, pet, photos) => {
     'Health notes': pet.healthNotes,
     'Microchip number': pet.microchipId,
   });
-  await saveForm(app);
+  await app.saveForm();
 };
 
 const startCareItem = async (app, buttonName, packet, item) => {
@@ -64,7 +63,7 @@ const addRoutine = async (app, packet, routine) => {
   await startCareItem(app, 'Add routine', packet, routine);
   await app.fillFields({ Routine: routine.label, Instructions: routine.instructions });
   await pickTime(app, 'Time of day', routine.time);
-  await saveForm(app);
+  await app.saveForm();
 };
 
 const addFeeding = async (app, packet, feeding) => {
@@ -75,7 +74,7 @@ const addFeeding = async (app, packet, feeding) => {
     Notes: feeding.notes,
   });
   await pickTimes(app, feeding.times);
-  await saveForm(app);
+  await app.saveForm();
 };
 
 const addMedication = async (app, packet, medication) => {
@@ -94,7 +93,7 @@ const addMedication = async (app, packet, medication) => {
   if (medication.withFood) {
     await app.pressSwitch('Give with food');
   }
-  await saveForm(app);
+  await app.saveForm();
 };
 
 const addAccessNote = async (app, packet, note) => {
@@ -103,7 +102,7 @@ const addAccessNote = async (app, packet, note) => {
   if (!note.sensitive) {
     await app.pressSwitch('Sensitive');
   }
-  await saveForm(app);
+  await app.saveForm();
 };
 
 /** Repeats the visit over the trip, then deletes the days that the group lacks. */
@@ -117,7 +116,7 @@ const addVisitGroup = async (app, packet, { visits }) => {
   if (visit.endsNextDay) {
     await app.pressSwitch('Overnight');
   }
-  await saveForm(app);
+  await app.saveForm();
 
   const dates = visits.map(({ date }) => date);
   const skippedDates = listTripDates(packet).filter(
@@ -142,13 +141,13 @@ const addContact = async (app, packet, contact) => {
     Notes: contact.notes,
     Address: contact.address,
   });
-  await saveForm(app);
+  await app.saveForm();
 };
 
 const addNotes = async (app, notes) => {
   await app.pressButton('Add notes');
   await app.fillFields({ 'Anything else your sitter should know': notes });
-  await saveForm(app);
+  await app.saveForm();
 };
 
 const addVetAuthorization = async (app, { ownerName, sitterName, spendingLimit }) => {
@@ -158,7 +157,7 @@ const addVetAuthorization = async (app, { ownerName, sitterName, spendingLimit }
     'Sitter’s name': sitterName,
     'Spending limit': spendingLimit,
   });
-  await saveForm(app);
+  await app.saveForm();
 };
 
 export const enterHousehold = async (app, sampleName) => {

@@ -4,11 +4,6 @@ import { usFormatter } from '../../support/summaryFixtures';
 export const formatDay = (date) =>
   usFormatter.formatDate(date, { withWeekday: true, withYear: true });
 
-export const saveForm = async (app) => {
-  await app.pressButton('Save');
-  await app.getControl('button', 'Save').waitFor({ state: 'detached' });
-};
-
 export const fillPresentFields = (app, textsByLabel) =>
   app.fillFields(Object.fromEntries(Object.entries(textsByLabel).filter(([, text]) => text)));
 
