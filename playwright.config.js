@@ -6,4 +6,5 @@ export default defineConfig({
   ...sharedPlaywrightConfig,
   testDir: 'test/e2e',
   fullyParallel: true,
+  retries: process.env.CI ? 1 : 0,
 });
