@@ -1,12 +1,10 @@
-import { listPhotoPaths } from '../storage/photoFile';
+import { listPhotoPaths } from '../domain/photoPaths';
 import { removeDuplicates } from '../utils/collections';
 
 export const listPets = ({ packets, templates }) => [
   ...packets.flatMap(({ pets }) => pets),
   ...templates.flatMap(({ snapshot }) => snapshot.pets),
 ];
-
-export const listDistinctPhotoPaths = (pets) => removeDuplicates(listPhotoPaths(pets));
 
 /** Names the pets whose photoPath is not a key of the Map photos. */
 export const listMissingPhotoPetNames = (pets, photos) =>

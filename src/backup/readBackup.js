@@ -2,8 +2,9 @@ import { openArchive } from './archive';
 import { assertByteCount } from './archiveLimits';
 import { DATA_NAME, parseData, PHOTOS_PREFIX } from './format';
 import { parseRecords } from './parseRecords';
-import { listDistinctPhotoPaths, listPets } from './photoReferences';
+import { listPets } from './photoReferences';
 import { mapWithProgress, scaleProgress } from './progress';
+import { listPhotoPaths } from '../domain/photoPaths';
 
 const readRecords = async (archive, reportProgress) => {
   const data = parseData(await archive.readEntry(DATA_NAME));
@@ -12,7 +13,7 @@ const readRecords = async (archive, reportProgress) => {
 };
 
 const readPhotos = async (archive, records, reportProgress) => {
-  const photoPaths = listDistinctPhotoPaths(listPets(records)).filter((photoPath) =>
+  const photoPaths = listPhotoPaths(listPets(records)).filter((photoPath) =>
     photoPath.startsWith(PHOTOS_PREFIX),
   );
   // A backup with checksums was written with all its photos, so there a missing one is corruption.

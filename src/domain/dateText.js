@@ -5,6 +5,8 @@ import { addCalendarDays } from '../utils/calendar';
 import { removeDuplicates } from '../utils/collections';
 import { formatCount, formatList } from '../utils/text';
 
+const MAX_BRIEF_RUN_COUNT = 4;
+
 const needsYear = (packet, date) => !hasTripDates(packet) || !isDateInRange(date, packet);
 
 export const describeDate = (packet, date, formatter, { withWeekday } = {}) =>
@@ -40,3 +42,9 @@ export const describeDateRuns = (packet, runs, formatter, { maxRunCount = Infini
     remainingCount > 0 ? [...runTexts, formatCount(remainingCount, 'more day')] : runTexts,
   );
 };
+
+/** Names the first few runs of dates and counts the remaining days. */
+export const describeDatesBriefly = (packet, dates, formatter) =>
+  describeDateRuns(packet, groupConsecutiveDates(dates), formatter, {
+    maxRunCount: MAX_BRIEF_RUN_COUNT,
+  });

@@ -11,6 +11,9 @@ export const groupDoseSteps = (medications) =>
     sortByKey(steps, ({ startDate }) => startDate ?? ''),
   );
 
+/** Orders medications for display, with the steps of each taper together. */
+export const sortMedications = (medications) => groupDoseSteps(medications).flat();
+
 /** Suggests the day after medication ends or, if it has no end, after its first day on the trip. */
 export const suggestNextStepDate = (packet, medication) => {
   const firstDate = [packet.startDate, medication.startDate].filter(Boolean).sort().at(-1);

@@ -1,4 +1,4 @@
-import { normalizeText } from './search';
+import { normalizeSearchText } from './search';
 import { canUseFeature } from './tier';
 import { removeDuplicates, sortByKey } from '../utils/collections';
 
@@ -44,4 +44,4 @@ export const restrictFilters = (filters, tier) =>
     : { ...EMPTY_FILTERS, statuses: filters.statuses };
 
 export const listTags = (rows) =>
-  sortByKey(removeDuplicates(rows.flatMap((row) => row.tags)), normalizeText);
+  sortByKey(removeDuplicates(rows.flatMap((row) => row.tags)), normalizeSearchText);

@@ -10,6 +10,10 @@ export const listDatedItems = (packet) =>
     packet[sectionKey].filter(hasDatedSchedule).map((item) => ({ sectionKey, item })),
   );
 
+/** Tells whether a packet that just got its dates has schedules for the owner to confirm. */
+export const needsScheduleReview = (packet) =>
+  Boolean(packet.startDate) && listDatedItems(packet).length > 0;
+
 /** Returns the days by which the packet's visits would move to the new trip dates. */
 export const getVisitShift = ({ startDate, visitWindows }, newTrip) => {
   // An undated packet's visits are kept, unless all of them belong to another trip.
@@ -20,16 +24,19 @@ export const getVisitShift = ({ startDate, visitWindows }, newTrip) => {
     : 0;
 };
 
+const moveVisits = (visits, dayCount) =>
+  dayCount === 0
+    ? visits
+    : visits.map((visit) => ({ ...visit, date: addCalendarDays(visit.date, dayCount) }));
+
 /** Gives packet new trip dates. Dates in a schedule never move: that would restart a finished course. */
 export const redatePacket = (
   packet,
   { startDate, endDate, shouldMoveVisits, shouldDeleteOutsideVisits },
 ) => {
   const dayCount = shouldMoveVisits ? getVisitShift(packet, { startDate, endDate }) : 0;
-  const visitWindows = packet.visitWindows
-    .map((visit) => ({ ...visit, date: addCalendarDays(visit.date, dayCount) }))
-    .filter(
-      (visit) => !(shouldDeleteOutsideVisits && isVisitOutsideTrip({ startDate, endDate }, visit)),
-    );
+  const visitWindows = moveVisits(packet.visitWindows, dayCount).filter(
+    (visit) => !(shouldDeleteOutsideVisits && isVisitOutsideTrip({ startDate, endDate }, visit)),
+  );
   return { ...packet, startDate, endDate, visitWindows };
 };

@@ -17,7 +17,7 @@ const REPLACEMENTS = {
 const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
 /** Removes the differences of case and accents. */
-export const normalizeText = (text) =>
+export const normalizeSearchText = (text) =>
   text
     .normalize('NFKD')
     .toLowerCase()
@@ -27,12 +27,12 @@ export const normalizeText = (text) =>
 /** Access notes are excluded: a match would confirm a guessed door code. */
 export const buildSearchText = ({ title, pets, contacts, medications, tags }) => {
   const names = [...pets, ...contacts, ...medications].map(({ name }) => name);
-  return normalizeText(removeDuplicates([title, ...names, ...tags]).join(' '));
+  return normalizeSearchText(removeDuplicates([title, ...names, ...tags]).join(' '));
 };
 
 /** Returns the rows that contain every word of query, in any order. */
 export const searchRows = (rows, query) => {
-  const words = normalizeText(query).match(/\S+/g);
+  const words = normalizeSearchText(query).match(/\S+/g);
   if (!words) {
     return rows;
   }

@@ -1,6 +1,6 @@
 // The lines of Packet Detail. An entry is { key, items, target, title, details }: one item, or a
 // group of identical visits, with the target that opens its form.
-import { groupDoseSteps } from './doseSteps';
+import { sortMedications } from './doseSteps';
 import { getPetName } from './items';
 import { ROLE_LABELS, SPECIES_LABELS } from './labels';
 import { sortRoutines } from './schedule';
@@ -42,7 +42,7 @@ const describeItem = (packet, sectionKey, item, formatter) => {
         ],
       };
     case 'accessNotes':
-      // The text of a sensitive note never enters an entry, so no label or menu can reveal it.
+      // A sensitive note's text stays out of title and details, which menus and labels show.
       return {
         title: item.sensitive ? 'Sensitive note' : 'Access note',
         details: item.sensitive ? [] : [item.text],
@@ -91,7 +91,7 @@ const sortItems = (packet, sectionKey) => {
     case 'routines':
       return sortRoutines(packet.routines);
     case 'medications':
-      return groupDoseSteps(packet.medications).flat();
+      return sortMedications(packet.medications);
     default:
       return packet[sectionKey];
   }

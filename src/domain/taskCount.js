@@ -1,11 +1,10 @@
-import { describeDateRuns, groupConsecutiveDates } from './dateText';
+import { describeDatesBriefly } from './dateText';
 import { isAsNeeded, isNotDue, listItemTasks } from './schedule';
 import { NOT_DUE_TEXT } from './scheduleText';
 import { hasTripDates } from './trip';
 import { formatCount } from '../utils/text';
 
 const TASK_NOUNS = { routines: 'time', feedings: 'meal', medications: 'dose' };
-const MAX_LISTED_DATES = 4;
 
 /** Says how often item falls due, such as '20 doses on this trip'. */
 export const describeTaskCount = (packet, sectionKey, item, formatter) => {
@@ -24,6 +23,6 @@ export const describeTaskCount = (packet, sectionKey, item, formatter) => {
   if (item.recurrence?.type !== 'interval') {
     return countText;
   }
-  const runs = groupConsecutiveDates(tasks.map(({ date }) => date));
-  return `${countText}: ${describeDateRuns(packet, runs, formatter, { maxRunCount: MAX_LISTED_DATES })}`;
+  const dates = tasks.map(({ date }) => date);
+  return `${countText}: ${describeDatesBriefly(packet, dates, formatter)}`;
 };

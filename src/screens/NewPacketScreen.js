@@ -1,6 +1,6 @@
 import NewPacketForm from '../components/forms/NewPacketForm';
 import { FormHostProvider } from '../context/FormHostContext';
-import { listDatedItems } from '../domain/redating';
+import { needsScheduleReview } from '../domain/redating';
 import { useScreenFormHost } from '../hooks/useScreenFormHost';
 
 const NewPacketScreen = ({ navigation, route }) => {
@@ -9,11 +9,10 @@ const NewPacketScreen = ({ navigation, route }) => {
   // Back leads to the Active tab, also when the packet was started from Templates.
   const handleCreated = (packet) => {
     const params = { packetId: packet.id };
-    const needsReview = packet.startDate && listDatedItems(packet).length > 0;
     const routes = [
       { name: 'Home' },
       { name: 'PacketDetail', params },
-      needsReview && { name: 'ScheduleReview', params },
+      needsScheduleReview(packet) && { name: 'ScheduleReview', params },
     ].filter(Boolean);
     navigation.reset({ index: routes.length - 1, routes });
   };

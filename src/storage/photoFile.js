@@ -1,8 +1,6 @@
 // A photo is named by its checksum, so copies and templates share one file.
 import { assertPhotoPath, getPhotoPath } from './paths';
 
-export const listPhotoPaths = (pets) => pets.map(({ photoPath }) => photoPath).filter(Boolean);
-
 export const computePhotoPath = async (crypto, bytes) =>
   getPhotoPath(await crypto.computeSha256(bytes));
 

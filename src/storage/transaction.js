@@ -10,8 +10,9 @@ import {
   parseRecordPath,
   PENDING_INDEX_NAME,
 } from './paths';
-import { computePhotoPath, listPhotoPaths, readPhotoFile } from './photoFile';
+import { computePhotoPath, readPhotoFile } from './photoFile';
 import { buildPacketRow, buildTemplateRow } from '../domain/packetRow';
+import { listPhotoPaths } from '../domain/photoPaths';
 
 const ROW_BUILDERS = { packets: buildPacketRow, templates: buildTemplateRow };
 

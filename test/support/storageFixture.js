@@ -1,6 +1,7 @@
 import { buildContact, buildMedication, buildPet } from './builders';
 import { openStorage } from '../../dev/fakes/openStorage';
-import { listDistinctPhotoPaths, listPets } from '../../src/backup/photoReferences';
+import { listPets } from '../../src/backup/photoReferences';
+import { listPhotoPaths } from '../../src/domain/photoPaths';
 
 export const FREE = { tier: 'free' };
 export const PRO = { tier: 'pro' };
@@ -37,7 +38,7 @@ export const readContents = ({ store }) =>
     const readAll = (collection) =>
       Promise.all(reader.listRows(collection).map(({ id }) => reader.readRecord(collection, id)));
     const records = { packets: await readAll('packets'), templates: await readAll('templates') };
-    const photoPaths = listDistinctPhotoPaths(listPets(records));
+    const photoPaths = listPhotoPaths(listPets(records));
     return { ...records, photos: await Promise.all(photoPaths.map(reader.readPhoto)) };
   });
 

@@ -18,7 +18,7 @@ const LAYOUT_ICONS = {
   dayByDay: 'format-list-checks',
 };
 
-const LayoutPicker = ({ layout: selectedLayout, style, onChange }) => {
+const LayoutPicker = ({ layout: selectedLayout, onChange }) => {
   const styles = useStyles(createStyles);
   const { tier } = useEntitlement();
   const { requestFeature } = useTierGate();
@@ -30,7 +30,7 @@ const LayoutPicker = ({ layout: selectedLayout, style, onChange }) => {
   };
 
   return (
-    <View role="radiogroup" aria-label="Layout" style={[styles.row, style]}>
+    <View role="radiogroup" aria-label="Layout" style={styles.row}>
       {LAYOUTS.map((layout) => {
         const isSelected = layout === selectedLayout;
         const isLocked = !canUseLayout(tier, layout);

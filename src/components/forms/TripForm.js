@@ -4,7 +4,7 @@ import { useState } from 'react';
 import FormFrame from './FormFrame';
 import NewDatesFields from './NewDatesFields';
 import { useFormHost } from '../../context/FormHostContext';
-import { listDatedItems } from '../../domain/redating';
+import { needsScheduleReview } from '../../domain/redating';
 import { applyTripValues, reusePacket } from '../../domain/tripEdits';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useUpdatePacket } from '../../hooks/useUpdatePacket';
@@ -58,8 +58,7 @@ const TripForm = ({ packet: currentPacket, target: { isReuse = false } }) => {
 
   const handleSaved = (savedPacket) => {
     closeForm();
-    const isRedated = savedPacket.startDate && hasNewDates(packet, savedPacket);
-    if (isRedated && listDatedItems(savedPacket).length > 0) {
+    if (hasNewDates(packet, savedPacket) && needsScheduleReview(savedPacket)) {
       navigation.navigate('ScheduleReview', { packetId: packet.id });
     }
   };

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import { useLocale } from '../../context/LocaleContext';
-import { describeDateRuns, groupConsecutiveDates } from '../../domain/dateText';
+import { describeDatesBriefly } from '../../domain/dateText';
 import { listOverlappingVisits } from '../../domain/visitEdits';
 import { isVisitOutsideTrip } from '../../domain/visits';
 import { formatCount } from '../../utils/text';
@@ -19,11 +19,10 @@ const VisitNotices = ({ packet, listVisits }) => {
   const overlappingVisits = start && end ? listOverlappingVisits(packet, visits) : [];
 
   const describeDates = (datedVisits) =>
-    describeDateRuns(
+    describeDatesBriefly(
       packet,
-      groupConsecutiveDates(datedVisits.map((visit) => visit.date)),
+      datedVisits.map((visit) => visit.date),
       formatter,
-      { maxRunCount: 4 },
     );
 
   return (

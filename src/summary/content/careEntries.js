@@ -1,6 +1,6 @@
 // The entries of routines, feedings and medications.
 import { removeEmptyParagraphs } from './paragraphs';
-import { groupDoseSteps } from '../../domain/doseSteps';
+import { sortMedications } from '../../domain/doseSteps';
 import { isAsNeeded, isNotDue, sortRoutines } from '../../domain/schedule';
 import { describeSchedule, listSchedulePhrases, NOT_DUE_TEXT } from '../../domain/scheduleText';
 import { groupByKey, removeDuplicates } from '../../utils/collections';
@@ -105,7 +105,7 @@ export const buildCareEntries = (context) => {
   return {
     routines: buildEntries('routines', sortRoutines(packet.routines)),
     feedings: buildEntries('feedings', packet.feedings),
-    medications: buildEntries('medications', groupDoseSteps(packet.medications).flat()),
+    medications: buildEntries('medications', sortMedications(packet.medications)),
   };
 };
 
